@@ -1,0 +1,55 @@
+const ES_MODULE_PACKAGES = [
+  '@devvie',
+  '@expo',
+  '@material',
+  '@noble',
+  '@pchmn',
+  '@react-native',
+  '@react-navigation',
+  '@scure',
+  '@shopify/flash-list',
+  'expo',
+  'react-native',
+  'standard-navigation',
+  'uuid',
+];
+
+/** Directories whose tests run in plain Node, without React Native. */
+const NODE_DIRECTORIES = ['build', 'functions', 'rules'];
+
+function createPhoneProject(platform, { testMatch, ignoredPatterns = [] }) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testEnvironment: '<rootDir>/test/support/phoneEnvironment.js',
+    setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.js'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
+    ],
+    testMatch,
+    testPathIgnorePatterns: [
+      ...NODE_DIRECTORIES.map(directory => `<rootDir>/test/${directory}/`),
+      ...ignoredPatterns,
+    ],
+  };
+}
+
+// `*.test.js` runs on Android, `*.ios.test.js` on iOS, `*.native.test.js` on both.
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createPhoneProject('android', {
+      testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
+      ignoredPatterns: ['\\.ios\\.test\\.'],
+    }),
+    createPhoneProject('ios', {
+      testMatch: ['<rootDir>/test/**/*.{ios,native}.test.{js,jsx}'],
+    }),
+    {
+      displayName: 'node',
+      testMatch: NODE_DIRECTORIES.map(
+        directory => `<rootDir>/test/${directory}/**/*.test.js`,
+      ),
+    },
+  ],
+};

@@ -1,0 +1,2 @@
+// The preset replaces `fetch` with one that needs a native module.
+globalThis.fetch = globalThis.nodeFetch;
