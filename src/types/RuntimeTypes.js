@@ -1,0 +1,52 @@
+/**
+ * @template T
+ * @typedef {import('zustand/vanilla').StoreApi<T>} Store
+ */
+
+/**
+ * The app without its screens: one per process or browser context.
+ *
+ * @typedef {object} Runtime
+ * @property {import('./ServiceTypes').Services} services
+ * @property {import('i18next').i18n} i18n Follows `settings.language`.
+ * @property {Store<RuntimeState>} store
+ * @property {() => Promise<void>} start Idempotent. Needs no network and never rejects.
+ * @property {() => void} stop
+ * @property {(changes: Partial<Settings>) => Promise<void>} updateSettings
+ * @property {(role: Settings['role']) => Promise<void>} chooseRole Null returns to the role choice. Requires that no link exists.
+ * @property {() => Promise<void>} resetDevice Erases all local data; the way out of `key_missing`.
+ * @property {() => void} dismissStorageProblem
+ * @property {() => number} getTimeMs The current server time, estimated.
+ */
+
+/** @typedef {import('./ModelTypes').Settings} Settings */
+
+/**
+ * @typedef {object} RuntimeState
+ * @property {'loading' | 'ready' | 'storage_failed' | 'key_missing' | 'unsupported_format'} status
+ *   `storage_failed` is retried with backoff.
+ * @property {Settings} settings
+ * @property {boolean} isOffline There is no network, or sign-in is failing.
+ * @property {'storage_failed' | 'corrupt_record' | null} storageProblem
+ * @property {boolean} hasPendingUnlinks An `unlink` envelope is waiting for upload.
+ * @property {import('./SharerTypes').Sharer | null} sharer
+ * @property {import('./ReceiverTypes').Receiver | null} receiver
+ * @property {ReceiverNotifier | null} notifier Set together with `receiver`.
+ */
+
+/**
+ * @typedef {object} ReceiverNotifier
+ * @property {Store<NotifierState>} store
+ * @property {() => Promise<void>} requestPermission Call it directly from a tap.
+ * @property {(conversationId: string | null) => void} setVisibleConversation
+ * @property {() => void} clearOpenRequest
+ */
+
+/**
+ * @typedef {object} NotifierState
+ * @property {import('./ServiceTypes').PermissionStatus | null} permissionStatus Null until it is known.
+ * @property {{ conversationId: string | null, codeToCopy: string | null } | null} openRequest
+ *   A tapped notification that the UI has yet to act on. A null `conversationId` opens the Inbox.
+ */
+
+export {};
