@@ -1,0 +1,125 @@
+import { decryptText, encryptText } from '../protocol/cipher';
+import { AppError, getErrorCode } from '../utils/AppError';
+import { createEmitter } from '../utils/emitter';
+import { loadStorageKey } from './storageKey';
+import { createTransaction } from './transaction';
+
+/**
+ * JSON records by key, each encrypted at rest. Keys are stored unencrypted, so
+ * a key never holds an address or a name.
+ *
+ * A commit is one `setMany` followed by one `removeMany`, so a kill between
+ * them leaves only unreferenced records. `setMany` is atomic on Android and in
+ * browsers. On iOS, a kill can apply a commit's updates of existing rows over
+ * 1,024 characters without the rest of that commit.
+ *
+ * @typedef {object} Database
+ * @property {<T>(callback: (transaction: import('./transaction').Transaction) => Promise<T>) => Promise<T>} runTransaction
+ *   Holds the storage lock, so `callback` never awaits the network or another transaction.
+ * @property {(key: string) => Promise<any>} readRecord Reads one record under the lock.
+ * @property {(listener: (changes: Map<string, any>) => void) => () => void} onChange
+ *   Reports each commit, those of other tabs included. A removed record has the value null.
+ */
+
+/**
+ * @param {Pick<import('../types/ServiceTypes').Services, 'storage' | 'secureStorage' | 'logger'>} services
+ * @param {(problem: 'storage_failed' | 'corrupt_record') => void} onProblem
+ * @returns {Promise<Database & { close: () => void }>}
+ */
+export async function openDatabase(services, onProblem) {
+  const { storage, logger } = services;
+  const storageKey = await storage.runExclusive(() => loadStorageKey(services));
+  const changeEmitter = createEmitter();
+
+  function encodeRow(key, value) {
+    const { nonce, ciphertext } = encryptText({
+      key: storageKey,
+      plaintext: JSON.stringify(value),
+      associatedData: key,
+    });
+    return `${nonce}.${ciphertext}`;
+  }
+
+  function decodeRow(key, row) {
+    try {
+      const [nonce, ciphertext] = row.split('.');
+      return JSON.parse(
+        decryptText({
+          key: storageKey,
+          nonce,
+          ciphertext,
+          associatedData: key,
+        }),
+      );
+    } catch {
+      logger.logWarning('corrupt_record', { key });
+      onProblem('corrupt_record');
+      return null;
+    }
+  }
+
+  function throwStorageError(cause) {
+    onProblem('storage_failed');
+    throw new AppError(
+      'storage_failed',
+      `storage rejected the request with ${getErrorCode(cause)}`,
+      { cause },
+    );
+  }
+
+  async function readRecords(keys) {
+    const rows = await storage.getMany(keys).catch(throwStorageError);
+    return rows.map((row, index) =>
+      row === null ? null : decodeRow(keys[index], row),
+    );
+  }
+
+  async function commitChanges(changes) {
+    const keys = [...changes.keys()];
+    const removedKeys = keys.filter(key => changes.get(key) === null);
+    const rows = keys
+      .filter(key => changes.get(key) !== null)
+      .map(key => [key, encodeRow(key, changes.get(key))]);
+    if (rows.length > 0) {
+      await storage.setMany(rows).catch(throwStorageError);
+    }
+    if (removedKeys.length > 0) {
+      await storage.removeMany(removedKeys).catch(throwStorageError);
+    }
+    changeEmitter.emit(changes);
+    storage.publishChangedKeys(keys);
+  }
+
+  function runTransaction(callback) {
+    return storage.runExclusive(async () => {
+      const { transaction, changes, commitCallbacks } = createTransaction({
+        readRecords,
+        listKeys: storage.listKeys,
+      });
+      const result = await callback(transaction);
+      if (changes.size > 0) {
+        await commitChanges(changes);
+      }
+      commitCallbacks.forEach(commitCallback => commitCallback());
+      return result;
+    });
+  }
+
+  function emitExternalChanges(keys) {
+    runTransaction(async transaction => {
+      const values = await transaction.getMany(keys);
+      changeEmitter.emit(
+        new Map(keys.map((key, index) => [key, values[index]])),
+      );
+    }).catch(error =>
+      logger.logWarning('reload_failed', { code: getErrorCode(error) }),
+    );
+  }
+
+  return {
+    runTransaction,
+    readRecord: key => runTransaction(transaction => transaction.get(key)),
+    onChange: changeEmitter.subscribe,
+    close: storage.onKeysChanged(emitExternalChanges),
+  };
+}

@@ -1,0 +1,48 @@
+/**
+ * Reads and buffered writes under the storage lock. Values are JSON and must
+ * be treated as immutable. A missing or corrupt record reads as null.
+ *
+ * @typedef {object} Transaction
+ * @property {(key: string) => Promise<any>} get
+ * @property {(keys: string[]) => Promise<any[]>} getMany
+ * @property {(key: string, value: any) => void} set
+ * @property {(key: string) => void} remove
+ * @property {(prefix: string) => Promise<string[]>} listKeys Committed keys only. Slow on a phone.
+ * @property {(callback: () => void) => void} afterCommit
+ */
+
+/**
+ * @param {object} source
+ * @param {(keys: string[]) => Promise<any[]>} source.readRecords
+ * @param {(prefix: string) => Promise<string[]>} source.listKeys
+ */
+export function createTransaction({ readRecords, listKeys }) {
+  const knownValues = new Map();
+  const changes = new Map();
+  const commitCallbacks = new Set();
+
+  async function getMany(keys) {
+    const unreadKeys = [...new Set(keys)].filter(key => !knownValues.has(key));
+    if (unreadKeys.length > 0) {
+      const values = await readRecords(unreadKeys);
+      unreadKeys.forEach((key, index) => knownValues.set(key, values[index]));
+    }
+    return keys.map(key => (changes.has(key) ? changes : knownValues).get(key));
+  }
+
+  function setValue(key, value) {
+    knownValues.set(key, value);
+    changes.set(key, value);
+  }
+
+  /** @type {Transaction} */
+  const transaction = {
+    get: async key => (await getMany([key]))[0],
+    getMany,
+    set: setValue,
+    remove: key => setValue(key, null),
+    listKeys,
+    afterCommit: callback => commitCallbacks.add(callback),
+  };
+  return { transaction, changes, commitCallbacks };
+}
