@@ -1,8 +1,11 @@
+import { sha256 } from 'js-sha256';
 import { decryptText, encryptText } from '../protocol/cipher';
 import { AppError, getErrorCode } from '../utils/AppError';
 import { createEmitter } from '../utils/emitter';
 import { loadStorageKey } from './storageKey';
 import { createTransaction } from './transaction';
+
+const KEY_HASH_LENGTH = 24;
 
 /**
  * JSON records by key, each encrypted at rest. Keys are stored unencrypted, so
@@ -17,6 +20,7 @@ import { createTransaction } from './transaction';
  * @property {<T>(callback: (transaction: import('./transaction').Transaction) => Promise<T>) => Promise<T>} runTransaction
  *   Holds the storage lock, so `callback` never awaits the network or another transaction.
  * @property {(key: string) => Promise<any>} readRecord Reads one record under the lock.
+ * @property {(text: string) => string} hashKey Returns a keyed hash of `text` that is safe in a record key.
  * @property {(listener: (changes: Map<string, any>) => void) => () => void} onChange
  *   Reports each commit, those of other tabs included. A removed record has the value null.
  */
@@ -29,6 +33,7 @@ import { createTransaction } from './transaction';
 export async function openDatabase(services, onProblem) {
   const { storage, logger } = services;
   const storageKey = await storage.runExclusive(() => loadStorageKey(services));
+  const hashingKey = sha256.hmac.array(storageKey, 'record key');
   const changeEmitter = createEmitter();
 
   function encodeRow(key, value) {
@@ -119,6 +124,7 @@ export async function openDatabase(services, onProblem) {
   return {
     runTransaction,
     readRecord: key => runTransaction(transaction => transaction.get(key)),
+    hashKey: text => sha256.hmac(hashingKey, text).slice(0, KEY_HASH_LENGTH),
     onChange: changeEmitter.subscribe,
     close: storage.onKeysChanged(emitExternalChanges),
   };
