@@ -1,0 +1,2 @@
+// A browser reports its keyboard through `visualViewport`, without a provider.
+export { Fragment as default } from 'react';

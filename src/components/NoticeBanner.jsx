@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+import { getToneColors, RADIUS } from '../theme';
+import AppButton from './AppButton';
+import AppIcon from './AppIcon';
+import AppIconButton from './AppIconButton';
+
+/**
+ * A condition that lasts, with an optional action and dismiss button.
+ *
+ * @param {object} props
+ * @param {'warning' | 'error' | 'info'} [props.tone]
+ */
+export default function NoticeBanner({
+  icon,
+  title,
+  text,
+  tone = 'warning',
+  actionLabel,
+  onAction,
+  onDismiss,
+  style,
+}) {
+  const { t } = useTranslation();
+  const { background, foreground } = getToneColors(useTheme(), tone);
+  return (
+    <View style={[styles.banner, { backgroundColor: background }, style]}>
+      <AppIcon name={icon} color={foreground} />
+      <View style={styles.content}>
+        <View accessible role="alert" aria-live="polite" style={styles.message}>
+          {title && (
+            <Text variant="titleSmall" style={{ color: foreground }}>
+              {title}
+            </Text>
+          )}
+          <Text variant="bodyMedium" style={{ color: foreground }}>
+            {text}
+          </Text>
+        </View>
+        {onAction && (
+          <AppButton
+            mode="text"
+            label={actionLabel}
+            color={foreground}
+            onPress={onAction}
+          />
+        )}
+      </View>
+      {onDismiss && (
+        <AppIconButton
+          icon="close"
+          label={t('common.dismiss')}
+          color={foreground}
+          onPress={onDismiss}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADIUS.card,
+    paddingStart: 16,
+    paddingEnd: 4,
+    paddingVertical: 2,
+  },
+  // The action moves under the message when both do not fit on one line.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 170, padding: 12 },
+});

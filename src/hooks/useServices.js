@@ -1,0 +1,5 @@
+import useRuntime from './useRuntime';
+
+export default function useServices() {
+  return useRuntime().services;
+}

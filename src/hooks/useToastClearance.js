@@ -1,0 +1,13 @@
+import { useCallback, useContext, useEffect, useId } from 'react';
+import ToastContext from '../ToastContext';
+
+/** Returns the `onLayout` handler of a bottom bar that toasts must not cover. */
+export default function useToastClearance() {
+  const { setBarHeight } = useContext(ToastContext);
+  const barId = useId();
+  useEffect(() => () => setBarHeight(barId, 0), [barId, setBarHeight]);
+  return useCallback(
+    event => setBarHeight(barId, event.nativeEvent.layout.height),
+    [barId, setBarHeight],
+  );
+}
