@@ -1,0 +1,13 @@
+import { createDispatcher } from '../../src/notifications/dispatcher';
+
+/** A PushService that wakes on demand. Without a `token`, the server pushes nothing. */
+export function createFakePush({ token = null } = {}) {
+  const wakes = createDispatcher();
+  return {
+    register: async () => token,
+    onWake: wakes.setHandler,
+
+    /** Delivers a push. Resolves once the wake path has finished. */
+    send: () => wakes.dispatchEvent({ source: 'push' }),
+  };
+}
