@@ -1,0 +1,91 @@
+const { Timestamp } = require('firebase-admin/firestore');
+const { deleteSubcollections } = require('./channels');
+const { CHANNEL_RETENTION_MS, ENVELOPE_PURGE_AGE_MS } = require('./limits');
+const { unlinkChannel } = require('./unlinkChannel');
+
+const ENVELOPE_PAGE_SIZE = 500;
+
+/** Also the number of channels that are processed concurrently. */
+const CHANNEL_PAGE_SIZE = 25;
+
+/** Calls `processPage` with each page of the snapshots that match `query`. */
+async function forEachPage(query, pageSize, processPage) {
+  const pageQuery = query.limit(pageSize);
+  let page = await pageQuery.get();
+  while (!page.empty) {
+    await processPage(page.docs);
+    page = await pageQuery.startAfter(page.docs.at(-1)).get();
+  }
+}
+
+/** Leaves `unlink` envelopes, which `applyPendingUnlinks` must still see. */
+function deleteOldEnvelopes(firestore, nowMs) {
+  const query = firestore
+    .collectionGroup('envelopes')
+    .where(
+      'createdAt',
+      '<=',
+      Timestamp.fromMillis(nowMs - ENVELOPE_PURGE_AGE_MS),
+    )
+    .orderBy('createdAt')
+    .select('createdAt', 'type');
+  return forEachPage(query, ENVELOPE_PAGE_SIZE, envelopes => {
+    const batch = firestore.batch();
+    envelopes
+      .filter(envelope => envelope.get('type') !== 'unlink')
+      .forEach(envelope => batch.delete(envelope.ref));
+    return batch.commit();
+  });
+}
+
+/** Applies the `unlink` envelopes whose trigger has not completed. */
+function applyPendingUnlinks(services) {
+  const query = services.firestore
+    .collectionGroup('envelopes')
+    .where('type', '==', 'unlink')
+    .select();
+  return forEachPage(query, CHANNEL_PAGE_SIZE, envelopes => {
+    const channelIds = new Set(
+      envelopes.map(envelope => envelope.ref.parent.parent.id),
+    );
+    return Promise.all(
+      [...channelIds].map(channelId => unlinkChannel(services, channelId)),
+    );
+  });
+}
+
+/** Deletes the document last, so the next purge finds an interrupted deletion. */
+async function deleteChannel(channelReference) {
+  await deleteSubcollections(channelReference);
+  await channelReference.delete();
+}
+
+async function deleteEndedChannels(firestore, nowMs) {
+  const cutoff = Timestamp.fromMillis(nowMs - CHANNEL_RETENTION_MS);
+  const channels = firestore.collection('channels');
+  const queries = [
+    channels
+      .where('state', '==', 'pending')
+      .where('expiresAtServer', '<=', cutoff)
+      .orderBy('expiresAtServer'),
+    channels.where('unlinkedAt', '<=', cutoff).orderBy('unlinkedAt'),
+  ];
+  for (const query of queries) {
+    await forEachPage(query, CHANNEL_PAGE_SIZE, snapshots =>
+      Promise.all(snapshots.map(snapshot => deleteChannel(snapshot.ref))),
+    );
+  }
+}
+
+/**
+ * Deletes what the relay no longer keeps at `nowMs`.
+ *
+ * @param {import('..').ServerServices} services
+ */
+async function purgeRelay(services, nowMs) {
+  await deleteOldEnvelopes(services.firestore, nowMs);
+  await applyPendingUnlinks(services);
+  await deleteEndedChannels(services.firestore, nowMs);
+}
+
+module.exports = { purgeRelay };
