@@ -10,11 +10,14 @@
  * @property {import('./RuntimeTypes').Store<InboxState>} inbox
  * @property {() => Promise<void>} loadViews Loads, or reloads, the Inbox and the open threads.
  *   Resolves when the first screenful is ready.
- * @property {(conversationId: string, options?: { anchorMessageId?: string }) => Thread} openThread
+ * @property {(conversationId: string) => string} getConversationKey An opaque key that is safe in a URL.
+ * @property {(conversationKey: string, options?: { anchorMessageId?: string }) => Thread} openThread
+ *   An unknown key loads with a null `conversation`.
  * @property {(query: string, onProgress: (progress: SearchProgress) => void) => () => void} searchMessages
- *   Returns a function that cancels the search.
+ *   Searches message bodies. Returns a function that cancels the search.
  * @property {(conversationId: string) => Promise<Conversation | null>} loadConversation
  * @property {(conversationId: string, changes: ConversationChanges) => Promise<void>} updateConversation
+ *   Ignores an absent conversation.
  * @property {(conversationId: string) => Promise<Deletion>} deleteConversation
  * @property {(messageId: string) => Promise<Deletion>} deleteMessage
  * @property {() => Promise<void>} clearMessages
@@ -42,7 +45,8 @@
 
 /**
  * @typedef {object} Deletion
- * @property {() => Promise<void>} undoDeletion Works for at least 10 seconds.
+ * @property {() => Promise<void>} undoDeletion Works for at least 10 seconds. Once the messages
+ *   are erased, rejects with `error.reason` `undo_expired`.
  */
 
 /**

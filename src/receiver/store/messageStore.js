@@ -1,0 +1,116 @@
+import { updateRecord } from './conversations';
+import { getVisibleConversation } from './expiry';
+import { createInboxView } from './inboxView';
+import { createMessageOperations } from './messages';
+import { purgeExpiredMessages } from './purge';
+import { getConversationRow } from './rowKeys';
+import { createScheduler } from './scheduler';
+import { startSearch } from './search';
+import { clearStore } from './summary';
+import { createThreadView } from './threadView';
+import { createTrash } from './trash';
+
+/**
+ * What the parts of the store share.
+ *
+ * @typedef {import('./scheduler').Scheduler & {
+ *   database: import('../../storage/database').Database,
+ *   getTimeMs: () => number,
+ * }} StoreContext
+ */
+
+/**
+ * docs/storage.md describes the rows.
+ *
+ * @param {object} dependencies
+ * @param {import('../../storage/database').Database} dependencies.database
+ * @param {import('../../types/ServiceTypes').ClockService} dependencies.clock
+ * @param {() => number} dependencies.getTimeMs The estimated server time.
+ * @param {import('../../types/ServiceTypes').LoggerService} dependencies.logger
+ * @returns {import('../../types/MessageStoreTypes').MessageStore}
+ */
+export function createMessageStore({ database, clock, getTimeMs, logger }) {
+  const { runTransaction, hashKey: getConversationKey } = database;
+  const scheduler = createScheduler({ clock, logger });
+  const context = { database, getTimeMs, ...scheduler };
+  const { locateMessage, ...messageOperations } =
+    createMessageOperations(getConversationKey);
+  const trash = createTrash(context, locateMessage);
+  const inboxView = createInboxView(context);
+  const threadViews = new Set();
+
+  const unsubscribe = database.onChange(changes => {
+    inboxView.applyCommit(changes);
+    threadViews.forEach(view => view.applyCommit(changes));
+  });
+
+  async function loadViews() {
+    await Promise.all([
+      inboxView.loadInbox(),
+      ...[...threadViews].map(view => view.reloadThread()),
+    ]);
+  }
+
+  function openThread(conversationKey, { anchorMessageId } = {}) {
+    const view = createThreadView(context, conversationKey, anchorMessageId);
+    const { reloadThread, applyCommit, ...thread } = view;
+    threadViews.add(view);
+    reloadThread().catch(scheduler.logFailure);
+    return {
+      ...thread,
+      close() {
+        threadViews.delete(view);
+      },
+    };
+  }
+
+  async function getConversation(transaction, conversationId) {
+    const row = getConversationRow(getConversationKey(conversationId));
+    return getVisibleConversation(await transaction.get(row), getTimeMs());
+  }
+
+  async function purgeExpired(serverTimeMs) {
+    await purgeExpiredMessages(context, serverTimeMs);
+    await trash.emptyTrash();
+  }
+
+  return {
+    ...messageOperations,
+    inbox: inboxView.store,
+    loadViews,
+    getConversationKey,
+    openThread,
+    getConversation,
+    purgeExpired,
+    searchMessages: (query, onProgress) =>
+      startSearch(context, query, onProgress),
+    loadConversation: conversationId =>
+      runTransaction(transaction =>
+        getConversation(transaction, conversationId),
+      ),
+    updateConversation: (conversationId, changes) =>
+      runTransaction(transaction =>
+        updateRecord(transaction, getConversationKey(conversationId), changes),
+      ),
+    setDisplayName: (transaction, conversationId, displayName) =>
+      updateRecord(transaction, getConversationKey(conversationId), {
+        displayName,
+      }),
+    deleteConversation: conversationId =>
+      runTransaction(transaction =>
+        trash.deleteConversation(
+          transaction,
+          getConversationKey(conversationId),
+        ),
+      ),
+    deleteMessage: messageId =>
+      runTransaction(transaction =>
+        trash.deleteMessage(transaction, messageId),
+      ),
+    clearMessages: () => clearStore(database),
+    close() {
+      unsubscribe();
+      scheduler.stopTasks();
+    },
+  };
+}
