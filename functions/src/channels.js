@@ -40,13 +40,12 @@ function isChannelLive(channel) {
  *
  * @param {'sharerId' | 'receiverId'} roleField
  */
-async function readLinks(firestore, transaction, roleField, uid) {
-  const { docs } = await transaction.get(
-    firestore
-      .collection('channels')
-      .where(roleField, '==', uid)
-      .where('used', '==', true),
-  );
+async function readLinks(firestore, roleField, uid) {
+  const { docs } = await firestore
+    .collection('channels')
+    .where(roleField, '==', uid)
+    .where('used', '==', true)
+    .get();
   return docs.filter(snapshot => isChannelLive(snapshot.data()));
 }
 

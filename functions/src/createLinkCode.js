@@ -8,6 +8,7 @@ const {
 } = require('./channels');
 const { createRequestError } = require('./errors');
 const { CODE_LIFETIME_MS, HOUR_MS, MAX_CODES_PER_HOUR } = require('./limits');
+const { lockDevices } = require('./lockDevices');
 
 /** @returns {import('./channels').Channel} */
 function buildChannel({ uid, nonce, sharerEphemeralPublicKey }) {
@@ -43,27 +44,21 @@ function assertRepeatedRequest(channel, request) {
   assertCodeRedeemable(channel);
 }
 
-async function assertCanShare(firestore, transaction, uid) {
-  const receiverLinks = await readLinks(
-    firestore,
-    transaction,
-    'receiverId',
-    uid,
-  );
+async function assertCanShare(firestore, uid) {
+  const receiverLinks = await readLinks(firestore, 'receiverId', uid);
   if (receiverLinks.length > 0) {
     throw createRequestError('wrong_role', 'caller is a receiver');
   }
-  const sharerLinks = await readLinks(firestore, transaction, 'sharerId', uid);
+  const sharerLinks = await readLinks(firestore, 'sharerId', uid);
   assertBelowLinkLimit(sharerLinks.length);
 }
 
-async function readCodesOfLastHour(firestore, transaction, uid) {
-  const { docs } = await transaction.get(
-    firestore
-      .collection('channels')
-      .where('sharerId', '==', uid)
-      .where('issuedAtServer', '>', Timestamp.fromMillis(Date.now() - HOUR_MS)),
-  );
+async function readCodesOfLastHour(firestore, uid) {
+  const { docs } = await firestore
+    .collection('channels')
+    .where('sharerId', '==', uid)
+    .where('issuedAtServer', '>', Timestamp.fromMillis(Date.now() - HOUR_MS))
+    .get();
   return docs;
 }
 
@@ -75,12 +70,9 @@ async function addChannel(firestore, transaction, request) {
     return existingChannel;
   }
 
-  await assertCanShare(firestore, transaction, request.uid);
-  const recentCodes = await readCodesOfLastHour(
-    firestore,
-    transaction,
-    request.uid,
-  );
+  await lockDevices(firestore, transaction, [request.uid]);
+  await assertCanShare(firestore, request.uid);
+  const recentCodes = await readCodesOfLastHour(firestore, request.uid);
   if (recentCodes.length >= MAX_CODES_PER_HOUR) {
     throw createRequestError(
       'rate_limited',

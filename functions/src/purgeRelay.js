@@ -1,9 +1,13 @@
 const { Timestamp } = require('firebase-admin/firestore');
 const { deleteSubcollections } = require('./channels');
-const { CHANNEL_RETENTION_MS, ENVELOPE_PURGE_AGE_MS } = require('./limits');
+const {
+  CHANNEL_RETENTION_MS,
+  ENVELOPE_PURGE_AGE_MS,
+  HOUR_MS,
+} = require('./limits');
 const { unlinkChannel } = require('./unlinkChannel');
 
-const ENVELOPE_PAGE_SIZE = 500;
+const DELETE_BATCH_SIZE = 500;
 
 /** Also the number of channels that are processed concurrently. */
 const CHANNEL_PAGE_SIZE = 25;
@@ -18,6 +22,12 @@ async function forEachPage(query, pageSize, processPage) {
   }
 }
 
+function deleteDocuments(firestore, snapshots) {
+  const batch = firestore.batch();
+  snapshots.forEach(snapshot => batch.delete(snapshot.ref));
+  return batch.commit();
+}
+
 /** Leaves `unlink` envelopes, which `applyPendingUnlinks` must still see. */
 function deleteOldEnvelopes(firestore, nowMs) {
   const query = firestore
@@ -29,13 +39,12 @@ function deleteOldEnvelopes(firestore, nowMs) {
     )
     .orderBy('createdAt')
     .select('createdAt', 'type');
-  return forEachPage(query, ENVELOPE_PAGE_SIZE, envelopes => {
-    const batch = firestore.batch();
-    envelopes
-      .filter(envelope => envelope.get('type') !== 'unlink')
-      .forEach(envelope => batch.delete(envelope.ref));
-    return batch.commit();
-  });
+  return forEachPage(query, DELETE_BATCH_SIZE, envelopes =>
+    deleteDocuments(
+      firestore,
+      envelopes.filter(envelope => envelope.get('type') !== 'unlink'),
+    ),
+  );
 }
 
 /** Applies the `unlink` envelopes whose trigger has not completed. */
@@ -77,6 +86,16 @@ async function deleteEndedChannels(firestore, nowMs) {
   }
 }
 
+function deleteIdleLocks(firestore, nowMs) {
+  const query = firestore
+    .collection('deviceLocks')
+    .where('lockedAt', '<=', Timestamp.fromMillis(nowMs - HOUR_MS))
+    .orderBy('lockedAt');
+  return forEachPage(query, DELETE_BATCH_SIZE, locks =>
+    deleteDocuments(firestore, locks),
+  );
+}
+
 /**
  * Deletes what the relay no longer keeps at `nowMs`.
  *
@@ -86,6 +105,7 @@ async function purgeRelay(services, nowMs) {
   await deleteOldEnvelopes(services.firestore, nowMs);
   await applyPendingUnlinks(services);
   await deleteEndedChannels(services.firestore, nowMs);
+  await deleteIdleLocks(services.firestore, nowMs);
 }
 
 module.exports = { purgeRelay };

@@ -11,6 +11,7 @@ const {
 } = require('./channels');
 const { createRequestError } = require('./errors');
 const { CONFIRMATION_TIMEOUT_MS } = require('./limits');
+const { lockDevices } = require('./lockDevices');
 
 function isRepeatedRequest(channel, { uid, receiverPublicKey }) {
   return (
@@ -20,9 +21,9 @@ function isRepeatedRequest(channel, { uid, receiverPublicKey }) {
   );
 }
 
-async function assertCanLink(firestore, transaction, { sharerId, receiverId }) {
+async function assertCanLink(firestore, { sharerId, receiverId }) {
   const countLinks = async (roleField, uid) =>
-    (await readLinks(firestore, transaction, roleField, uid)).length;
+    (await readLinks(firestore, roleField, uid)).length;
 
   if (
     receiverId === sharerId ||
@@ -54,17 +55,13 @@ async function addReceiver(firestore, transaction, request) {
     return { channel, replacedLinks: [] };
   }
   assertCodeRedeemable(channel);
-  await assertCanLink(firestore, transaction, {
+  await lockDevices(firestore, transaction, [channel.sharerId, uid]);
+  await assertCanLink(firestore, {
     sharerId: channel.sharerId,
     receiverId: uid,
   });
 
-  const replacedLinks = await readLinks(
-    firestore,
-    transaction,
-    'receiverId',
-    uid,
-  );
+  const replacedLinks = await readLinks(firestore, 'receiverId', uid);
   replacedLinks.forEach(link => markUnlinked(transaction, link.ref));
   const changes = {
     used: true,
