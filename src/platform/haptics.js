@@ -1,0 +1,13 @@
+import * as Haptics from 'expo-haptics';
+
+/** @returns {import('../types/ServiceTypes').Services['haptics']} */
+export function createHapticsService() {
+  return {
+    playSuccess() {
+      Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+    },
+    playSelection() {
+      Haptics.selectionAsync();
+    },
+  };
+}
