@@ -1,8 +1,6 @@
 import { v4 as createUuid } from 'uuid';
+import { isolateLeftToRight } from '../i18n/bidi';
 import { formatAddress } from '../utils/address';
-
-const LEFT_TO_RIGHT_ISOLATE = '\u2066';
-const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
 /** @returns {import('../types/NotificationTypes').AppNotification} `fields` over the defaults. */
 export function buildNotification(runtime, fields) {
@@ -35,8 +33,6 @@ export function formatParty(runtime, { displayName, address }) {
     return displayName;
   }
   return address
-    ? LEFT_TO_RIGHT_ISOLATE +
-        formatAddress(address, null) +
-        POP_DIRECTIONAL_ISOLATE
+    ? isolateLeftToRight(formatAddress(address, null))
     : runtime.i18n.t('notifications.unknownSender');
 }

@@ -1,0 +1,27 @@
+import Bowser from 'bowser';
+
+/** Where users know a system by another name than Bowser's. */
+const SYSTEM_NAMES = { macOS: 'Mac', 'Chrome OS': 'Chromebook' };
+
+function formatDeviceName({ browser, os, platform }) {
+  const systemName =
+    os.name === 'iOS' ? platform.model : (SYSTEM_NAMES[os.name] ?? os.name);
+  return [browser.name || 'Browser', systemName].filter(Boolean).join(' on ');
+}
+
+/**
+ * @param {string} [appVersion] The service worker shows none.
+ * @returns {import('../types/ServiceTypes').DeviceService}
+ */
+export function createDeviceService(appVersion = '') {
+  return {
+    platform: 'web',
+    appVersion,
+    // Only WebKit defines `standalone`, and a Mac has no touch points.
+    isInstallRequired:
+      navigator.standalone === false && navigator.maxTouchPoints > 0,
+    getDefaultName: async () =>
+      formatDeviceName(Bowser.parse(navigator.userAgent)),
+    getBattery: async () => null,
+  };
+}
