@@ -1,10 +1,27 @@
-import { foldSearchText } from './searchText';
+import { listCandidates } from './codeDetection/candidates';
+import { EXCLUSION_RULES } from './codeDetection/exclusionRules';
+import { normalizeBody } from './codeDetection/normalizeBody';
+import { SELECTION_RULES } from './codeDetection/selectionRules';
+import { tokenize } from './codeDetection/tokens';
 
-const KEYWORD = /code|otp|pin|codigo|clave|رمز|كود|كوڈ|कोड|ओटीपी|码|碼/;
-const DIGIT_RUN = /\b\d{4,8}\b/;
+/** "@example.com #123456": the sender states the code for browsers to read. */
+const WEB_OTP_LINE = /(?:^|\s)@[a-z\d-]{1,63}\.[a-z\d.-]{1,190} #(\d{4,8})\b/;
 
 /** Returns the verification code in `body` as 4 to 8 ASCII digits, or null. */
 export function detectVerificationCode(body) {
-  const text = foldSearchText(body);
-  return KEYWORD.test(text) ? (DIGIT_RUN.exec(text)?.[0] ?? null) : null;
+  const text = normalizeBody(body);
+  return WEB_OTP_LINE.exec(text)?.[1] ?? selectCode(text);
+}
+
+function selectCode(text) {
+  const candidates = listCandidates(tokenize(text)).filter(
+    candidate => !EXCLUSION_RULES.some(rule => rule(candidate)),
+  );
+  for (const rule of SELECTION_RULES) {
+    const match = candidates.find(rule);
+    if (match) {
+      return match.digits;
+    }
+  }
+  return null;
 }
