@@ -23,6 +23,15 @@ function createPhoneProject(platform, { testMatch, ignoredPatterns = [] }) {
     preset: `jest-expo/${platform}`,
     testEnvironment: '<rootDir>/test/support/phoneEnvironment.js',
     setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.js'],
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        {
+          caller: { name: 'metro', bundler: 'jest', platform },
+          plugins: ['@babel/plugin-transform-dynamic-import'],
+        },
+      ],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
     ],

@@ -11,7 +11,7 @@ import {
   RESULT_MODES,
 } from './fakeRadio';
 
-const CARRIER_LABELS = { 1: 'Indus', 2: 'Skyline' };
+const CARRIER_LABELS = { 1: 'Northstar', 2: 'Skyline' };
 
 /** Differs from every slot index, so that code which confuses the two fails. */
 const FIRST_SUBSCRIPTION_ID = 11;
@@ -186,7 +186,7 @@ export function createFakeSms({
   clock = createFakeClock(),
   permissions = createFakePermissions(),
   simCount = 2,
-  regionCode = 'PK',
+  regionCode = 'US',
 } = {}) {
   const store = createStore(() => INITIAL_STATE);
   const emitters = {

@@ -1,0 +1,127 @@
+import { backdateSnapshots, listChannelSnapshots } from './relayAdmin';
+import { registerTeardown } from './teardown';
+import { waitUntil } from './waitUntil';
+
+const TIMESTAMP_NAME_PATTERN = /(At|AtServer|TimeMs)$/;
+
+function shiftTimestamps(value, shiftMs) {
+  if (Array.isArray(value)) {
+    return value.map(item => shiftTimestamps(item, shiftMs));
+  }
+  if (value === null || typeof value !== 'object') {
+    return value;
+  }
+  const fields = Object.entries(value).map(([name, field]) => [
+    name,
+    TIMESTAMP_NAME_PATTERN.test(name) && typeof field === 'number'
+      ? field + shiftMs
+      : field,
+  ]);
+  return Object.fromEntries(fields);
+}
+
+/** Every relay call takes a `channelId`, a request that has one, or nothing. */
+function getChannelId(firstArgument) {
+  return firstArgument?.channelId ?? firstArgument;
+}
+
+/**
+ * The virtual time that a set of devices shares with the server. The
+ * emulator's clock can't move, so advancing backdates the stored documents and
+ * adds the same duration to every timestamp that a device reads.
+ */
+export function createTimeline() {
+  const clocks = new Set();
+  const channelIds = new Set();
+  const activeCalls = new Set();
+  let shiftMs = 0;
+  let activeAdvance = null;
+
+  async function runCall({ sendRequest, isConnected }) {
+    while (activeAdvance) {
+      await activeAdvance;
+    }
+    const call = { isConnected };
+    activeCalls.add(call);
+    try {
+      const result = await sendRequest();
+      return shiftTimestamps(result, shiftMs);
+    } finally {
+      activeCalls.delete(call);
+    }
+  }
+
+  function shiftObserver(observer) {
+    return {
+      ...observer,
+      onValue: value => observer.onValue(shiftTimestamps(value, shiftMs)),
+    };
+  }
+
+  function callMember({ relayClient, isConnected }, name, args) {
+    const channelId = getChannelId(args[0]);
+    if (typeof channelId === 'string') {
+      channelIds.add(channelId);
+    }
+    return name.startsWith('watch')
+      ? relayClient[name](...args.slice(0, -1), shiftObserver(args.at(-1)))
+      : runCall({ sendRequest: () => relayClient[name](...args), isConnected });
+  }
+
+  // No request is in flight meanwhile, or it would mix the two time bases.
+  async function moveTime(durationMs) {
+    await waitUntil(() => ![...activeCalls].some(call => call.isConnected()));
+    const snapshots = await Promise.all(
+      [...channelIds].map(listChannelSnapshots),
+    );
+    shiftMs += durationMs;
+    await backdateSnapshots(snapshots.flat(), durationMs);
+    clocks.forEach(clock => clock.advanceTime(durationMs));
+  }
+
+  return {
+    getServerTimeMs: () => Date.now() + shiftMs,
+    addClock(clock) {
+      if (!clocks.has(clock)) {
+        clocks.add(clock);
+        clock.advanceTime(shiftMs);
+      }
+    },
+    /** `isConnected` tells whether the requests of `relayClient` can settle. */
+    bindRelayClient(relayClient, isConnected) {
+      const members = Object.keys(relayClient).map(name => [
+        name,
+        (...args) => callMember({ relayClient, isConnected }, name, args),
+      ]);
+      return Object.fromEntries(members);
+    },
+    async advanceTime(durationMs) {
+      activeAdvance = moveTime(durationMs).finally(() => {
+        activeAdvance = null;
+      });
+      await activeAdvance;
+    },
+  };
+}
+
+let testTimeline = null;
+
+/** Returns the timeline that the devices of the current test share by default. */
+export function getTestTimeline() {
+  if (testTimeline === null) {
+    testTimeline = createTimeline();
+    registerTeardown(() => {
+      testTimeline = null;
+    });
+  }
+  return testTimeline;
+}
+
+/** Lets `durationMs` pass on every device of the current test and on the server. */
+export function advanceTime(durationMs) {
+  return getTestTimeline().advanceTime(durationMs);
+}
+
+export function getServerTimeMs() {
+  return getTestTimeline().getServerTimeMs();
+}
