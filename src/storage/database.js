@@ -23,6 +23,7 @@ const KEY_HASH_LENGTH = 24;
  * @property {(text: string) => string} hashKey Returns a keyed hash of `text` that is safe in a record key.
  * @property {(listener: (changes: Map<string, any>) => void) => () => void} onChange
  *   Reports each commit, those of other tabs included. A removed record has the value null.
+ * @property {(key: string, listener: (value: any) => void) => () => void} onRecordChange `onChange` for one record.
  */
 
 /**
@@ -126,6 +127,10 @@ export async function openDatabase(services, onProblem) {
     readRecord: key => runTransaction(transaction => transaction.get(key)),
     hashKey: text => sha256.hmac(hashingKey, text).slice(0, KEY_HASH_LENGTH),
     onChange: changeEmitter.subscribe,
+    onRecordChange: (key, listener) =>
+      changeEmitter.subscribe(
+        changes => changes.has(key) && listener(changes.get(key)),
+      ),
     close: storage.onKeysChanged(emitExternalChanges),
   };
 }

@@ -35,6 +35,19 @@
  */
 
 /**
+ * What both roles are built on.
+ *
+ * @typedef {object} Core
+ * @property {import('./ServiceTypes').Services} services
+ * @property {import('../utils/scope').Scope} scope Closes when the role or the runtime stops.
+ * @property {import('../storage/database').Database} database
+ * @property {Store<Settings>} settings
+ * @property {import('../relay/connection').Connection} connection
+ * @property {import('../relay/serverClock').ServerClock} serverClock
+ * @property {import('../relay/unlinkOutbox').UnlinkOutbox} unlinkOutbox
+ */
+
+/**
  * @typedef {object} ReceiverNotifier
  * @property {Store<NotifierState>} store
  * @property {() => Promise<void>} requestPermission Call it directly from a tap.

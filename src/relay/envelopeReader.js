@@ -1,0 +1,88 @@
+import { ENVELOPE_TYPES, openEnvelope, PEER_ROLES } from '../protocol/envelope';
+import { addToRanges, isInRanges } from '../protocol/ranges';
+
+/** Bounds how long one transaction blocks the UI on a phone. */
+const BATCH_SIZE = 32;
+
+/**
+ * @typedef {object} OpenedEnvelope
+ * @property {string} type
+ * @property {number} seq
+ * @property {object} payload
+ * @property {number} createdAt When the relay received it.
+ */
+
+/**
+ * Decrypts the peer's envelopes, hands each to the role once, and acknowledges
+ * those that the role has stored.
+ *
+ * @param {import('./linkContext').LinkContext} context
+ * @param {() => void} onAcknowledged
+ */
+export function createEnvelopeReader(context, onAcknowledged) {
+  const { link, linkStorage, services, runTransaction } = context;
+  const peerRole = PEER_ROLES[link.role];
+  let queuedDocuments = [];
+
+  /** @returns {OpenedEnvelope[]} */
+  function openDocuments(sender, documents, ackedRanges) {
+    const envelopesBySeq = new Map();
+    for (const document of documents) {
+      const { type, seq, createdAt } = document;
+      if (isInRanges(ackedRanges, seq)) {
+        continue;
+      }
+      try {
+        const payload = openEnvelope(sender, document);
+        envelopesBySeq.set(seq, { type, seq, createdAt, payload });
+      } catch (error) {
+        services.logger.logWarning('envelope_dropped', { code: error.reason });
+      }
+    }
+    return [...envelopesBySeq.values()];
+  }
+
+  async function storeDocuments(transaction, documents) {
+    const { ackedRanges } = await linkStorage.getDeliveryState(transaction);
+    const sender = await context.getSender(peerRole);
+    const envelopes = openDocuments(sender, documents, ackedRanges);
+    await context.handlers.applyEnvelopes(transaction, envelopes);
+    return envelopes.map(envelope => envelope.seq);
+  }
+
+  const task = context.scope.createTask('read_envelopes', async () => {
+    while (queuedDocuments.length > 0) {
+      const documents = queuedDocuments.slice(0, BATCH_SIZE);
+      const seqs = await runTransaction(transaction =>
+        storeDocuments(transaction, documents),
+      );
+      // A second commit, because one commit is not atomic on iOS.
+      if (seqs.length > 0) {
+        await runTransaction(transaction =>
+          linkStorage.updateDeliveryState(transaction, state => ({
+            ackedRanges: addToRanges(state.ackedRanges, seqs),
+          })),
+        );
+        onAcknowledged();
+      }
+      queuedDocuments = queuedDocuments.filter(
+        document => !documents.includes(document),
+      );
+    }
+  });
+
+  return {
+    types: ENVELOPE_TYPES[peerRole],
+    queueDocuments(documents) {
+      // Presence has its own counter, so a copy of it must not pass as an envelope.
+      const peerDocuments = documents.filter(({ type }) =>
+        ENVELOPE_TYPES[peerRole].includes(type),
+      );
+      queuedDocuments = [...queuedDocuments, ...peerDocuments].sort(
+        (left, right) => left.seq - right.seq,
+      );
+      task.requestRun();
+    },
+    waitUntilIdle: task.waitUntilIdle,
+  };
+}

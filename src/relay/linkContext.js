@@ -1,0 +1,114 @@
+import { AppError } from '../utils/AppError';
+import { createLinkStorage } from './linkStorage';
+import { PEER_PRESENCE_RECORD } from './presence';
+
+/**
+ * What a role does with a link's traffic.
+ *
+ * @typedef {object} LinkHandlers
+ * @property {(transaction: object, envelopes: import('./envelopeReader').OpenedEnvelope[]) => Promise<void>} applyEnvelopes
+ *   Must be idempotent: a kill before the acknowledgement repeats the call.
+ * @property {(transaction: object, presence: object, previous: object | null) => Promise<void>} applyPeerPresence
+ * @property {(transaction: object) => Promise<object>} getPresenceFields
+ * @property {() => void} [onChannelChange]
+ * @property {() => void} onUnlinked The server confirmed that the channel is unlinked or gone.
+ * @property {() => void} onBroken The key or the counters are missing, or the uid changed.
+ * @property {(seqs: number[]) => Promise<void>} [onRefusedAsPaused]
+ */
+
+/** @typedef {ReturnType<typeof createLinkContext>} LinkContext */
+
+/**
+ * Narrows `core` to one link: its storage and relay access check that the link
+ * is intact, and its scope closes when the link ends.
+ *
+ * @param {import('../types/RuntimeTypes').Core} core
+ * @param {import('./linkStorage').Link} link
+ * @param {LinkHandlers} handlers
+ */
+export function createLinkContext(core, link, handlers) {
+  const scope = core.scope.createChild();
+  const linkStorage = createLinkStorage(core, link);
+  let channel = null;
+  let isBroken = false;
+
+  /** Stops all work for the link, and deletes nothing. */
+  function markBroken() {
+    if (!scope.isClosed()) {
+      isBroken = true;
+      scope.close();
+      handlers.onBroken();
+    }
+  }
+
+  async function verifyIntact(transaction) {
+    const isIntact = await linkStorage.isIntact(transaction);
+    if (!isIntact) {
+      markBroken();
+    }
+    return isIntact;
+  }
+
+  async function getClient() {
+    const { client, uid } = await core.connection.signIn();
+    if (uid !== link.uid) {
+      markBroken();
+      throw new AppError(
+        'link_broken',
+        'the current uid differs from link.uid',
+      );
+    }
+    return client;
+  }
+
+  function runTransaction(callback) {
+    return core.database.runTransaction(async transaction => {
+      if (scope.isClosed() || !(await verifyIntact(transaction))) {
+        throw new AppError(
+          'link_broken',
+          `channel ${link.channelId} is no longer linked`,
+        );
+      }
+      return callback(transaction);
+    });
+  }
+
+  function setChannel(nextChannel) {
+    if (scope.isClosed()) {
+      return;
+    }
+    channel = nextChannel;
+    if (channel === null || channel.state === 'unlinked') {
+      scope.close();
+      handlers.onUnlinked();
+    } else {
+      handlers.onChannelChange?.();
+    }
+  }
+
+  return {
+    ...core,
+    scope,
+    link,
+    linkStorage,
+    handlers,
+    getClient,
+    runTransaction,
+    verifyIntact,
+    isBroken: () => isBroken,
+    /** Returns the last channel document from the server, or null before the first. */
+    getChannel: () => channel,
+    setChannel,
+    async refreshChannel() {
+      setChannel(await (await getClient()).fetchChannel(link.channelId));
+      return channel;
+    },
+    getSender: async senderRole => ({
+      sharedKey: await linkStorage.loadSharedKey(),
+      linkId: link.linkId,
+      senderRole,
+    }),
+    getPeerPresence: transaction =>
+      transaction.get(linkStorage.getRecordKey(PEER_PRESENCE_RECORD)),
+  };
+}

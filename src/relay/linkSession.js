@@ -1,0 +1,109 @@
+import { createEnvelopeReader } from './envelopeReader';
+import { createLinkContext } from './linkContext';
+import { keepListening } from './listener';
+import { createOutbox } from './outbox';
+import {
+  createPresenceTask,
+  PEER_PRESENCE_RECORD,
+  watchPeerPresence,
+} from './presence';
+import { createUploader } from './uploader';
+
+/** Changes within this time share one presence write. */
+const PRESENCE_DEBOUNCE_MS = 500;
+
+/** @typedef {ReturnType<typeof createLinkSession>} LinkSession */
+
+/**
+ * Reliable delivery in both directions over one link, for either role. Nothing
+ * is read from the relay before `startListening`.
+ *
+ * @param {import('../types/RuntimeTypes').Core} core
+ * @param {import('./linkStorage').Link} link
+ * @param {import('./linkContext').LinkHandlers} handlers
+ */
+export function createLinkSession(core, link, handlers) {
+  const context = createLinkContext(core, link, handlers);
+  const { scope, linkStorage, getClient } = context;
+  const outbox = createOutbox(context);
+  const { uploadTask, reconcileTask } = createUploader(context, outbox);
+  const presenceTask = createPresenceTask(context);
+  const schedulePresence = () => presenceTask.scheduleRun(PRESENCE_DEBOUNCE_MS);
+  const reader = createEnvelopeReader(context, schedulePresence);
+  let isConnected = false;
+
+  function onPeerPresence(listener) {
+    scope.addCleanup(
+      linkStorage.onRecordChange(
+        PEER_PRESENCE_RECORD,
+        presence => presence && listener(presence),
+      ),
+    );
+  }
+
+  function handleEnvelopes(documents) {
+    reader.queueDocuments(documents);
+    if (!isConnected) {
+      isConnected = true;
+      // The peer answers presence by uploading again what the relay has purged.
+      presenceTask.requestRun();
+      reconcileTask.requestRun();
+    }
+  }
+
+  function startListening() {
+    keepListening(scope, 'watch_channel', {
+      getClient,
+      attachListener: (client, observer) =>
+        client.watchChannel(link.channelId, observer),
+      onValue(channel) {
+        context.setChannel(channel);
+        uploadTask.requestRun();
+      },
+    });
+    keepListening(scope, 'watch_envelopes', {
+      getClient,
+      attachListener: (client, observer) =>
+        client.watchEnvelopes(link.channelId, reader.types, observer),
+      onValue: handleEnvelopes,
+      onDisconnect() {
+        isConnected = false;
+      },
+    });
+    watchPeerPresence(context);
+    onPeerPresence(reconcileTask.requestRun);
+    uploadTask.requestRun();
+  }
+
+  return {
+    ...context,
+    startListening,
+    /** Returns true from the envelope listener's first server snapshot until it loses the server. */
+    isConnected: () => isConnected,
+    /** Adds an envelope to the outbox, and returns its `seq`. */
+    async sendEnvelope(transaction, type, payload) {
+      transaction.afterCommit(uploadTask.requestRun);
+      return outbox.addEntry(transaction, type, payload);
+    },
+    cancelEnvelopes: outbox.removeEntries,
+    removeExpiredEnvelopes: outbox.removeExpired,
+    waitForUploads: uploadTask.waitUntilIdle,
+    publishPresence: presenceTask.requestRun,
+    schedulePresence,
+    onPeerPresence,
+    /** Stores and acknowledges what is waiting, without relying on the listeners. */
+    async fetchWaitingEnvelopes() {
+      const client = await getClient();
+      await context.refreshChannel();
+      if (scope.isClosed()) {
+        return;
+      }
+      reader.queueDocuments(
+        await client.fetchEnvelopes(link.channelId, reader.types),
+      );
+      await reader.waitUntilIdle();
+      presenceTask.requestRun();
+      await presenceTask.waitUntilIdle();
+    },
+  };
+}

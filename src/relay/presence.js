@@ -1,0 +1,100 @@
+import { openPresence, PEER_ROLES, sealPresence } from '../protocol/envelope';
+import { SECOND_MS } from '../utils/durations';
+import { keepListening } from './listener';
+
+export const PEER_PRESENCE_RECORD = 'peerPresence';
+
+/** A write doubles as a time measurement when the last one is older than this. */
+const MEASUREMENT_INTERVAL_MS = 30 * SECOND_MS;
+
+/**
+ * Returns the task that publishes this device's presence.
+ *
+ * @param {import('./linkContext').LinkContext} context
+ */
+export function createPresenceTask(context) {
+  const { link, linkStorage, serverClock, services } = context;
+
+  async function sealNextPresence(transaction) {
+    const state = await linkStorage.updateDeliveryState(
+      transaction,
+      ({ presenceSeq }) => ({
+        presenceSeq: presenceSeq + 1,
+      }),
+    );
+    return sealPresence(await context.getSender(link.role), {
+      seq: state.presenceSeq,
+      payload: {
+        name: context.settings.getState().deviceName,
+        platform: services.device.platform,
+        ackedRanges: state.ackedRanges,
+        ...(await context.handlers.getPresenceFields(transaction)),
+      },
+    });
+  }
+
+  return context.scope.createTask('publish_presence', async () => {
+    const client = await context.getClient();
+    const presence = await context.runTransaction(sealNextPresence);
+    const writePresence = () =>
+      client.writePresence(link.channelId, link.uid, presence);
+    const readTimestamp = async () =>
+      (await client.fetchPresence(link.channelId, link.uid)).lastSeenAt;
+    if (serverClock.isSynchronized(MEASUREMENT_INTERVAL_MS)) {
+      await writePresence();
+    } else {
+      await serverClock.measureOffset(writePresence, readTimestamp);
+    }
+  });
+}
+
+/**
+ * Returns the authenticated content of a presence document, or null.
+ *
+ * @param {import('../protocol/envelope').Sender} sender
+ */
+export function readPresenceDocument(sender, document, logger) {
+  try {
+    return document && openPresence(sender, document);
+  } catch (error) {
+    logger.logWarning('presence_dropped', { code: error.reason });
+    return null;
+  }
+}
+
+/**
+ * Stores each presence of the peer whose `seq` is above the last.
+ *
+ * @param {import('./linkContext').LinkContext} context
+ */
+export function watchPeerPresence(context) {
+  const { link, linkStorage, scope, services } = context;
+  let latestDocument = null;
+
+  async function storePresence(transaction) {
+    const sender = await context.getSender(PEER_ROLES[link.role]);
+    const presence = readPresenceDocument(
+      sender,
+      latestDocument,
+      services.logger,
+    );
+    const previous = await context.getPeerPresence(transaction);
+    if (presence && presence.seq > (previous?.seq ?? 0)) {
+      transaction.set(linkStorage.getRecordKey(PEER_PRESENCE_RECORD), presence);
+      await context.handlers.applyPeerPresence(transaction, presence, previous);
+    }
+  }
+
+  const storeTask = scope.createTask('store_presence', () =>
+    context.runTransaction(storePresence),
+  );
+  keepListening(scope, 'watch_presence', {
+    getClient: context.getClient,
+    attachListener: (client, observer) =>
+      client.watchPresence(link.channelId, link.peerUid, observer),
+    onValue(document) {
+      latestDocument = document;
+      storeTask.requestRun();
+    },
+  });
+}
