@@ -18,12 +18,15 @@
  * @property {number | null} lastRelayedAt
  * @property {import('./ModelTypes').SimSlot[]} sims
  * @property {import('./ModelTypes').PhoneIssue[]} issues Most serious first.
+ * @property {import('./ModelTypes').Battery | null} battery
+ * @property {boolean} canReadContacts
  * @property {FailedReply | null} failedReply The most recent one.
  */
 
 /**
  * @typedef {object} LinkedDevice
  * @property {string} channelId
+ * @property {string} linkId
  * @property {string} name
  * @property {import('./ModelTypes').PlatformName} platform
  * @property {number} linkedAt
