@@ -1,0 +1,119 @@
+import { deriveCheckNumber } from '../protocol/keys';
+import { createLinkStorage } from '../relay/linkStorage';
+
+export const LINK_KEY = 'receiver/link';
+
+/**
+ * @typedef {object} LinkRecord
+ * @property {'none' | 'pending' | 'active' | 'wiping'} status `wiping` lasts from the end of a
+ *   link until its key, records and messages are gone, so a kill can't leave any behind.
+ * @property {import('../relay/linkStorage').Link | null} link
+ * @property {string | null} checkNumber
+ * @property {import('../types/ReceiverTypes').ReceiverLink['endReason']} endReason
+ */
+
+/** @type {LinkRecord} */
+export const NO_LINK = {
+  status: 'none',
+  link: null,
+  checkNumber: null,
+  endReason: null,
+};
+
+export const isLinked = record =>
+  record.status === 'pending' || record.status === 'active';
+
+/**
+ * Every change of the stored link record.
+ *
+ * @param {import('../types/RuntimeTypes').Core} core
+ * @param {import('../types/MessageStoreTypes').MessageStore} messages
+ */
+export function createLinkRecord(core, messages) {
+  const { database, unlinkOutbox } = core;
+  const getRecord = async transaction =>
+    (await transaction.get(LINK_KEY)) ?? NO_LINK;
+
+  function storePendingLink(link, sharedKey) {
+    return database.runTransaction(async transaction => {
+      const previous = await getRecord(transaction);
+      if (previous.link?.channelId === link.channelId) {
+        return;
+      }
+      await createLinkStorage(core, link).createRecords(transaction, sharedKey);
+      const checkNumber = deriveCheckNumber(sharedKey);
+      transaction.set(LINK_KEY, {
+        ...NO_LINK,
+        status: 'pending',
+        link,
+        checkNumber,
+      });
+    });
+  }
+
+  async function activateLink(transaction) {
+    const { status, link } = await getRecord(transaction);
+    if (status === 'pending') {
+      transaction.set(LINK_KEY, { ...NO_LINK, status: 'active', link });
+    }
+  }
+
+  /** A null `endReason` means that this device ends the link, and must tell the relay. */
+  function endLink(channelId, endReason) {
+    return database.runTransaction(async transaction => {
+      const record = await getRecord(transaction);
+      const { link } = record;
+      if (!isLinked(record) || link.channelId !== channelId) {
+        return;
+      }
+      if (endReason === null) {
+        const sharedKey = await createLinkStorage(core, link).loadSharedKey();
+        await unlinkOutbox.addEntry(transaction, link, sharedKey);
+      }
+      transaction.set(LINK_KEY, {
+        ...NO_LINK,
+        status: 'wiping',
+        link,
+        endReason,
+      });
+    });
+  }
+
+  async function wipeEndedLink() {
+    const isWiping = await database.runTransaction(async transaction => {
+      const { status, link } = await getRecord(transaction);
+      if (status === 'wiping') {
+        await createLinkStorage(core, link).deleteRecords(transaction);
+      }
+      return status === 'wiping';
+    });
+    if (!isWiping) {
+      return;
+    }
+    await messages.clearMessages();
+    await database.runTransaction(async transaction => {
+      const { status, endReason } = await getRecord(transaction);
+      if (status === 'wiping') {
+        transaction.set(LINK_KEY, { ...NO_LINK, endReason });
+      }
+    });
+  }
+
+  function dismissEndReason() {
+    return database.runTransaction(async transaction => {
+      transaction.set(LINK_KEY, {
+        ...(await getRecord(transaction)),
+        endReason: null,
+      });
+    });
+  }
+
+  return {
+    getRecord,
+    storePendingLink,
+    activateLink,
+    endLink,
+    wipeEndedLink,
+    dismissEndReason,
+  };
+}

@@ -1,0 +1,118 @@
+import { createLinkSession } from '../relay/linkSession';
+import { createEnvelopeHandler } from './envelopeHandler';
+import { createPhoneRecord, PHONE_RECORD } from './phoneRecord';
+import { createPushTokenTask } from './pushToken';
+import { createReachability } from './reachability';
+import { createReadSync } from './readSync';
+import { createReplyComposer } from './replyComposer';
+import { createReplyQueue } from './replyQueue';
+import { createReplyStatusHandler } from './replyStatus';
+
+/** @typedef {ReturnType<typeof createReceiverSession>} ReceiverSession */
+
+/**
+ * The receiver's end of its link.
+ *
+ * @param {import('../types/RuntimeTypes').Core} core
+ * @param {import('../relay/linkStorage').Link} link
+ */
+export function createReceiverSession(core, link, dependencies) {
+  const { messages, getPushToken, onPhoneChange, onUnlinked, onBroken } =
+    dependencies;
+
+  const session = createLinkSession(core, link, {
+    applyEnvelopes: (...handlerArguments) =>
+      applyEnvelopes(...handlerArguments),
+    applyPeerPresence: (...handlerArguments) =>
+      readSync.applyPeerPresence(...handlerArguments),
+    getPresenceFields: async transaction => ({
+      probeCount: await reachability.getProbeCount(transaction),
+      battery: null,
+      readMarkers: await readSync.getOwnMarkers(transaction),
+    }),
+    onRefusedAsPaused: seqs =>
+      session.runTransaction(transaction =>
+        replyQueue.failRefusedReplies(transaction, seqs),
+      ),
+    onUnlinked,
+    onBroken,
+  });
+  const phoneRecord = createPhoneRecord(session.linkStorage);
+  const readSync = createReadSync(session, messages);
+  const reachability = createReachability(session, value =>
+    onPhoneChange({ reachability: value }),
+  );
+  const replyQueue = createReplyQueue(session, messages);
+  const composer = createReplyComposer(session, {
+    messages,
+    phoneRecord,
+    replyQueue,
+  });
+  const pushTokenTask = createPushTokenTask(session, getPushToken);
+  const applyEnvelopes = createEnvelopeHandler({
+    ...dependencies,
+    applyReplyStatus: createReplyStatusHandler(session, {
+      messages,
+      replyQueue,
+    }),
+    phoneRecord,
+    readSync,
+  });
+
+  const showPhone = ({ sims, issues, isPaused, contactRevision }) =>
+    onPhoneChange({ sims, issues, isPaused, contactRevision });
+  const showPresence = ({ name, lastSeenAt, battery }) =>
+    onPhoneChange({ name, lastSeenAt, battery });
+  session.scope.addCleanup(
+    session.linkStorage.onRecordChange(
+      PHONE_RECORD,
+      phone => phone && showPhone(phone),
+    ),
+  );
+  session.onPeerPresence(showPresence);
+
+  async function submitReply(callback) {
+    const result = await session.runTransaction(callback);
+    reachability.requestProbe();
+    return result;
+  }
+
+  return {
+    ...session,
+    async loadPhoneState(transaction) {
+      showPhone(await phoneRecord.getPhone(transaction));
+      const presence = await session.getPeerPresence(transaction);
+      if (presence) {
+        showPresence(presence);
+      }
+    },
+    startProbing: reachability.startProbing,
+    testConnection: reachability.testConnection,
+    uploadPushToken: pushTokenTask.requestRun,
+    sendReply: input =>
+      submitReply(transaction => composer.sendReply(transaction, input)),
+    retryReply: (messageId, options) =>
+      submitReply(transaction =>
+        composer.retryReply(transaction, messageId, options),
+      ),
+    markRead: conversationId =>
+      session.runTransaction(transaction =>
+        readSync.markRead(transaction, conversationId),
+      ),
+    async listContacts() {
+      const contacts = [];
+      for (const pageKey of await session.runTransaction(
+        phoneRecord.listContactPageKeys,
+      )) {
+        contacts.push(...((await core.database.readRecord(pageKey)) ?? []));
+      }
+      return contacts;
+    },
+    async exchangeWaitingEnvelopes() {
+      await session.fetchWaitingEnvelopes();
+      await replyQueue.waitUntilIdle();
+      await session.waitForUploads();
+      await pushTokenTask.waitUntilIdle();
+    },
+  };
+}
