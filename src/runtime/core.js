@@ -1,0 +1,38 @@
+import { startConnection } from '../relay/connection';
+import { loadServerClock } from '../relay/serverClock';
+import { startUnlinkOutbox } from '../relay/unlinkOutbox';
+import { openDatabase } from '../storage/database';
+import { loadSettings } from './settings';
+
+/**
+ * Opens what both roles need, and reports its condition to `store`.
+ *
+ * @returns {Promise<import('../types/RuntimeTypes').Core>}
+ */
+export async function openCore({ services, store }, scope) {
+  const database = await openDatabase(services, storageProblem =>
+    store.setState({ storageProblem }),
+  );
+  scope.addCleanup(database.close);
+  const settings = await loadSettings({ database, scope, services });
+  const serverClock = await loadServerClock({
+    clock: services.clock,
+    database,
+  });
+  const connection = startConnection(services, scope, isOffline =>
+    store.setState({ isOffline }),
+  );
+  const unlinkOutbox = await startUnlinkOutbox(
+    { scope, database, connection },
+    hasPendingUnlinks => store.setState({ hasPendingUnlinks }),
+  );
+  return {
+    services,
+    scope,
+    database,
+    settings,
+    serverClock,
+    connection,
+    unlinkOutbox,
+  };
+}

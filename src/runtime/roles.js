@@ -1,0 +1,31 @@
+import { startReceiverNotifier } from '../notifications/receiverNotifier';
+import { startSharerNotifier } from '../notifications/sharerNotifier';
+import { loadReceiver } from '../receiver/receiver';
+import { loadSharer } from '../sharer/sharer';
+
+export const NO_ROLE = { sharer: null, receiver: null, notifier: null };
+
+async function startSharerRole(runtime, core) {
+  const { sharer, startRelaying } = await loadSharer(core);
+  core.scope.addCleanup(startSharerNotifier({ runtime, sharer }).stop);
+  startRelaying();
+  return { ...NO_ROLE, sharer };
+}
+
+async function startReceiverRole(runtime, core) {
+  const { receiver, startReceiving } = await loadReceiver(core);
+  const notifier = startReceiverNotifier({ runtime, receiver });
+  core.scope.addCleanup(notifier.stop);
+  startReceiving();
+  return { ...NO_ROLE, receiver, notifier };
+}
+
+/** Runs `role` until `core.scope` closes. Returns its part of the runtime's state. */
+export async function startRole(role, runtime, core) {
+  if (role === null) {
+    return NO_ROLE;
+  }
+  return role === 'sharer'
+    ? startSharerRole(runtime, core)
+    : startReceiverRole(runtime, core);
+}
