@@ -17,8 +17,9 @@ const SHORT_CODE = /^\d{1,6}$/;
 const REPLYABLE_NUMBER = /^\+?\d{3,23}$/;
 /** No plus sign or trunk prefix, and long enough to include a calling code. */
 const UNPREFIXED_LONG_NUMBER = /^[1-9]\d{10,}$/;
-/** Up to 20 digits, which is more than libphonenumber parses. */
-const CHINESE_SERVICE_NUMBER = /^(?:\+86|0086|86)?(106\d{5,})$/;
+/** 5 to 20 digits; libphonenumber does not recognise a calling code before them. */
+const CHINESE_SERVICE_NUMBER =
+  /^(?:\+86|0086|86)?((?:10[06]|12[13]|9[56]\d)\d{2,})$/;
 /** India's DLT format: operator prefix, sender header, optional category. */
 const INDIAN_SENDER_ID = /^[a-z]{2}-([a-z\d]{3,11})(?:-[gpst])?$/;
 
@@ -74,7 +75,7 @@ export function formatAddress(address, regionCode) {
   if (
     number === null ||
     SHORT_CODE.test(number) ||
-    CHINESE_SERVICE_NUMBER.test(number)
+    (regionCode === 'CN' && CHINESE_SERVICE_NUMBER.test(number))
   ) {
     return address;
   }
@@ -111,12 +112,13 @@ function normalizeNumber(number, regionCode) {
   if (SHORT_CODE.test(number)) {
     return number;
   }
-  if (regionCode === 'CN' && CHINESE_SERVICE_NUMBER.test(number)) {
-    return number.replace(CHINESE_SERVICE_NUMBER, '+86$1');
-  }
-  const phoneNumber = parseNumber(number, regionCode);
+  const fullNumber =
+    regionCode === 'CN'
+      ? number.replace(CHINESE_SERVICE_NUMBER, '+86$1')
+      : number;
+  const phoneNumber = parseNumber(fullNumber, regionCode);
   if (!phoneNumber) {
-    return number;
+    return fullNumber;
   }
   const isPrefixedShortCode =
     SHORT_CODE.test(phoneNumber.nationalNumber) &&

@@ -2,6 +2,8 @@ import { removeNumberFormatting } from './address';
 import { convertDigitsToAscii, removeBidiMarks } from './digits';
 
 const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
+/** `normalize` sorts a run of combining marks in quadratic time. */
+const NORMALIZATION_CHUNK = /[\s\S]{1,500}[\udc00-\udfff]?/g;
 /** Latin accents, Arabic diacritics, the Devanagari nukta, variation selectors and tatweel. */
 const IGNORED_MARKS =
   /[\u0300-\u036f\u0610-\u061a\u064b-\u065f\u0670\u06d6-\u06ed\u093c\ufe00-\ufe0f\u0640]/g;
@@ -30,6 +32,8 @@ const VARIANTS = new RegExp(
 const PREFIXED_NUMBER = /^(\+|0{0,2})(\d+)$/;
 const CALLING_CODE_LENGTHS = [1, 2, 3];
 const MIN_NATIONAL_DIGIT_COUNT = 3;
+/** From this length, a query without a plus sign may start with a calling code. */
+const MIN_UNPREFIXED_DIGIT_COUNT = 8;
 
 /** Returns `text` without differences of case, accent or digit script. */
 export function foldSearchText(text) {
@@ -37,7 +41,7 @@ export function foldSearchText(text) {
     return text.toLowerCase();
   }
   return convertDigitsToAscii(removeBidiMarks(text))
-    .normalize('NFKD')
+    .replace(NORMALIZATION_CHUNK, chunk => chunk.normalize('NFKD'))
     .toLowerCase()
     .replace(IGNORED_MARKS, '')
     .replace(VARIANTS, variant => BASE_CHARACTER_BY_VARIANT[variant]);
@@ -111,20 +115,36 @@ function matchesNumber(address, query) {
   if (!addressNumber) {
     return false;
   }
-  if (addressNumber.text.includes(queryNumber.text)) {
-    return true;
-  }
-  if (queryNumber.isInternational) {
-    return addressNumber.isInternational
-      ? addressNumber.digits.startsWith(queryNumber.digits)
-      : listNationalNumbers(queryNumber.digits).some(nationalNumber =>
-          addressNumber.digits.startsWith(nationalNumber),
-        );
-  }
-  return [
-    addressNumber.digits,
-    ...listNationalNumbers(addressNumber.digits),
-  ].some(nationalNumber => nationalNumber.startsWith(queryNumber.digits));
+  return (
+    addressNumber.text.includes(queryNumber.text) ||
+    addressNumber.digits.startsWith(queryNumber.digits) ||
+    matchesNationalQuery(addressNumber, queryNumber) ||
+    matchesNationalAddress(addressNumber, queryNumber)
+  );
+}
+
+/** The query "0300 555" matches the address "+923005550142". */
+function matchesNationalQuery(addressNumber, queryNumber) {
+  return (
+    !queryNumber.isInternational &&
+    listNationalNumbers(addressNumber.digits).some(nationalNumber =>
+      nationalNumber.startsWith(queryNumber.digits),
+    )
+  );
+}
+
+/** The queries "+92 300" and "92 300 555" match the address "03005550142". */
+function matchesNationalAddress(addressNumber, queryNumber) {
+  const canHaveCallingCode =
+    queryNumber.isInternational ||
+    queryNumber.digits.length >= MIN_UNPREFIXED_DIGIT_COUNT;
+  return (
+    !addressNumber.isInternational &&
+    canHaveCallingCode &&
+    listNationalNumbers(queryNumber.digits).some(nationalNumber =>
+      addressNumber.digits.startsWith(nationalNumber),
+    )
+  );
 }
 
 function splitDialPrefix(text) {

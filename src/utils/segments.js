@@ -1,4 +1,4 @@
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { collectGraphemes } from 'unicode-segmenter/grapheme';
 
 export const MAX_SEGMENT_COUNT = 10;
 
@@ -11,6 +11,8 @@ const NON_GSM_CHARACTER =
   /[^\n\f\r -_a-~£¥èéùìòÇØøÅåΔΦΓΛΩΠΨΣΘΞÆæßÉ¤¡ÄÖÑÜ§¿äöñüà€]/;
 /** Each takes two septets: an escape and the character. */
 const GSM_EXTENSION_CHARACTERS = new Set('\f^{}\\[~]|€');
+/** As many code units as fit in a part without dividing a surrogate pair. */
+const UCS_2_PART = /[\s\S]{1,67}(?![\udc00-\udfff])/g;
 
 /**
  * Counts the SMS parts of `body`. `remainingCount` is the number of septets or
@@ -42,9 +44,9 @@ function getSeptetCounts(body) {
 
 /** Android keeps a grapheme in one part unless it is longer than a part. */
 function getCodeUnitCounts(body) {
-  return Array.from(splitGraphemes(body)).flatMap(grapheme =>
+  return collectGraphemes(body).flatMap(grapheme =>
     grapheme.length > UCS_2.multipartCapacity
-      ? Array(grapheme.length).fill(1)
+      ? grapheme.match(UCS_2_PART).map(part => part.length)
       : grapheme.length,
   );
 }

@@ -1,0 +1,65 @@
+import fc from 'fast-check';
+import { detectVerificationCode } from '../../src/utils/verificationCode';
+import { readCases } from './readCases';
+
+function listFailures(cases) {
+  return cases
+    .map(codeCase => ({
+      ...codeCase,
+      detectedCode: detectVerificationCode(codeCase.body),
+    }))
+    .filter(({ detectedCode, expectedCode }) => detectedCode !== expectedCode);
+}
+
+test.each(['verification_codes', 'verification_codes_development'])(
+  'returns the expected code for every message in %s',
+  fixtureName => {
+    expect(listFailures(readCases(fixtureName))).toEqual([]);
+  },
+);
+
+test('returns the first of two codes', () => {
+  expect(detectVerificationCode('Mobile OTP 4821, email OTP 9035')).toBe(
+    '4821',
+  );
+});
+
+test.each(['123', '123456789'])(
+  'ignores %s, which is not 4 to 8 digits long',
+  digits => {
+    expect(detectVerificationCode(`Your code is ${digits}`)).toBeNull();
+  },
+);
+
+test('does not offer the digits of an alphanumeric code', () => {
+  expect(detectVerificationCode('Your code is K4821Z')).toBeNull();
+});
+
+test('returns null for an empty body', () => {
+  expect(detectVerificationCode('')).toBeNull();
+});
+
+test('finds a code at the end of the longest multipart SMS', () => {
+  const body = `${'card 1234, '.repeat(3500)}your code is 482913`;
+
+  expect(detectVerificationCode(body)).toBe('482913');
+});
+
+test('returns 4 to 8 ASCII digits or null for any body', () => {
+  const unit = fc.constantFrom(
+    'code ',
+    'رمز ',
+    '码',
+    '12',
+    '٣٤٥',
+    '6',
+    ...' -.:*#\n\ud83d',
+  );
+
+  fc.assert(
+    fc.property(fc.string({ unit, size: 'medium' }), body => {
+      expect(String(detectVerificationCode(body))).toMatch(/^(\d{4,8}|null)$/);
+    }),
+    { seed: 1, numRuns: 500 },
+  );
+});
