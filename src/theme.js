@@ -3,6 +3,7 @@ import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
 
 export const SOURCE_COLOR = '#1565D8';
 export const MAX_CONTENT_WIDTH = 560;
+export const HEADER_HEIGHT = 64;
 export const MIN_TOUCH_SIZE = 48;
 export const RADIUS = { chip: 8, card: 12, fab: 16, bubble: 20, sheet: 28 };
 

@@ -1,3 +1,7 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import AppIconButton from './AppIconButton';
 import Backdrop from './Backdrop';
 import ModalLayer from './ModalLayer';
 import SheetPanel from './SheetPanel';
@@ -8,15 +12,41 @@ import SheetPanel from './SheetPanel';
  * `useNavigation`.
  */
 export default function ActionSheet({ isOpen, onClose, title, children }) {
+  const { t } = useTranslation();
   if (!isOpen) {
     return null;
   }
   return (
     <ModalLayer label={title} onClose={onClose}>
       <Backdrop onPress={onClose} />
-      <SheetPanel title={title} onClose={onClose}>
+      <SheetPanel onClose={onClose}>
+        <View style={styles.header}>
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="titleLarge"
+            numberOfLines={2}
+            style={styles.title}>
+            {title}
+          </Text>
+          <AppIconButton
+            icon="close"
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        </View>
         {children}
       </SheetPanel>
     </ModalLayer>
   );
 }
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: 16,
+    paddingEnd: 4,
+  },
+  title: { flex: 1 },
+});

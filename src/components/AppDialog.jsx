@@ -10,15 +10,15 @@ import ModalLayer from './ModalLayer';
 export default function AppDialog({
   title,
   actions,
+  isBackdropEnabled = true,
   onClose,
-  contentStyle,
   children,
 }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <ModalLayer label={title} onClose={onClose}>
-      <Backdrop onPress={onClose} />
+      <Backdrop onPress={isBackdropEnabled ? onClose : undefined} />
       <KeyboardAvoider style={styles.layer}>
         <View
           style={[
@@ -41,7 +41,7 @@ export default function AppDialog({
                 style={styles.title}>
                 {title}
               </Text>
-              <View style={[styles.content, contentStyle]}>{children}</View>
+              <View style={styles.content}>{children}</View>
             </ScrollView>
             <View style={styles.actions}>{actions}</View>
           </View>

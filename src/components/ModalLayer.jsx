@@ -1,23 +1,14 @@
 import { useEffect } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import useHardwareBack from '../hooks/useHardwareBack';
 
 /** Shows `children` over every screen. Hardware back calls `onClose`. */
 export default function ModalLayer({ label, onClose, children }) {
+  useHardwareBack(onClose);
   useEffect(() => {
     Keyboard.dismiss();
   }, []);
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onClose();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [onClose]);
 
   return (
     <Portal>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HEADER_HEIGHT } from '../theme';
 import AppIconButton from './AppIconButton';
 
 /**
@@ -58,7 +59,7 @@ export default function ScreenHeader({
 
 const styles = StyleSheet.create({
   bar: {
-    minHeight: 64,
+    minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     padding: 4,

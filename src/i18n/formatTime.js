@@ -1,10 +1,25 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { intlFormat } from 'date-fns/intlFormat';
 import { isSameYear } from 'date-fns/isSameYear';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../utils/durations';
 
 const CLOCK_OPTIONS = { hour: 'numeric', minute: '2-digit' };
 const DAYS_PER_WEEK = 7;
+
+const formatterCache = new Map();
+
+/** Constructing a formatter costs far more than using one, and every list row needs one. */
+function getFormatter(locale, options) {
+  // A formatter keeps the time zone of its creation, and users travel.
+  const cacheKey = JSON.stringify([
+    locale,
+    options,
+    new Date().getTimezoneOffset(),
+  ]);
+  if (!formatterCache.has(cacheKey)) {
+    formatterCache.set(cacheKey, new Intl.DateTimeFormat(locale, options));
+  }
+  return formatterCache.get(cacheKey);
+}
 
 /**
  * Returns functions that format a timestamp as seen at `currentTimeMs`.
@@ -16,7 +31,7 @@ const DAYS_PER_WEEK = 7;
  */
 export function createTimeFormat({ t, locale, currentTimeMs }) {
   function formatWithOptions(timeMs, options) {
-    return intlFormat(timeMs, options, { locale });
+    return getFormatter(locale, options).format(timeMs);
   }
 
   function getDateOptions(timeMs) {

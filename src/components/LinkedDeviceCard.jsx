@@ -1,0 +1,111 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import useAction from '../hooks/useAction';
+import useCurrentTime from '../hooks/useCurrentTime';
+import useSharer from '../hooks/useSharer';
+import useTimeFormat from '../hooks/useTimeFormat';
+import useToast from '../hooks/useToast';
+import { isolateText } from '../i18n/bidi';
+import { MINUTE_MS } from '../utils/durations';
+import AppButton from './AppButton';
+import ConfirmDialog from './ConfirmDialog';
+import ListRow from './ListRow';
+import PlatformTile from './PlatformTile';
+import SecondaryText from './SecondaryText';
+import TonalCard from './TonalCard';
+
+/** A visible receiver writes its presence every five minutes. */
+const ACTIVE_TIMEOUT_MS = 6 * MINUTE_MS;
+
+/** @param {{ device: import('../types/SharerTypes').LinkedDevice }} props */
+export default function LinkedDeviceCard({ device }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatDate, formatTimeAgo } = useTimeFormat();
+  const sharer = useSharer();
+  const runAction = useAction();
+  const showToast = useToast();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const isActive = useCurrentTime() - device.lastSeenAt < ACTIVE_TIMEOUT_MS;
+  const deviceName = isolateText(device.name);
+
+  async function unlinkDevice() {
+    await sharer.unlinkDevice(device.channelId);
+    showToast(t('linkedDevices.unlinked', { deviceName }));
+  }
+
+  function renderStatus() {
+    if (device.isBroken) {
+      return (
+        <SecondaryText style={{ color: colors.error }}>
+          {t('linkedDevices.broken')}
+        </SecondaryText>
+      );
+    }
+    if (!isActive) {
+      return (
+        <SecondaryText>
+          {t('linkedDevices.lastSeen', {
+            timeAgo: formatTimeAgo(device.lastSeenAt),
+          })}
+        </SecondaryText>
+      );
+    }
+    return (
+      <View style={styles.status}>
+        <View style={[styles.dot, { backgroundColor: colors.success }]} />
+        <SecondaryText style={styles.statusText}>
+          {t('linkedDevices.activeNow')}
+        </SecondaryText>
+      </View>
+    );
+  }
+
+  return (
+    <TonalCard>
+      <ListRow
+        leading={<PlatformTile platform={device.platform} size={46} />}
+        title={device.name}
+        trailing={
+          <AppButton
+            mode="text"
+            label={t('linkedDevices.unlink')}
+            accessibilityLabel={t('linkedDevices.unlinkDevice', {
+              deviceName: device.name,
+            })}
+            onPress={() => setIsConfirming(true)}
+            style={styles.action}
+          />
+        }>
+        {renderStatus()}
+        <SecondaryText>
+          {t('linkedDevices.details', {
+            platform: t(`platforms.${device.platform}`),
+            date: formatDate(device.linkedAt),
+          })}
+        </SecondaryText>
+      </ListRow>
+      <ConfirmDialog
+        isOpen={isConfirming}
+        title={t('linkedDevices.unlinkTitle', { deviceName })}
+        body={t(
+          device.isBroken
+            ? 'linkedDevices.unlinkBrokenBody'
+            : 'linkedDevices.unlinkBody',
+        )}
+        confirmLabel={t('linkedDevices.unlink')}
+        onConfirm={() => runAction(unlinkDevice)}
+        onClose={() => setIsConfirming(false)}
+      />
+    </TonalCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  statusText: { flexShrink: 1 },
+  dot: { width: 8, height: 8, borderRadius: 4 },
+  action: { maxWidth: '40%', marginHorizontal: -8 },
+});

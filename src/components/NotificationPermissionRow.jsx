@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import useAction from '../hooks/useAction';
+import useNotifier from '../hooks/useNotifier';
+import useNotifierState from '../hooks/useNotifierState';
+import useOpenSettings from '../hooks/useOpenSettings';
+import useServices from '../hooks/useServices';
+import AppButton from './AppButton';
+import AppIcon from './AppIcon';
+import ListRow from './ListRow';
+
+function getDisplayState(permissionStatus, platform) {
+  if (permissionStatus === 'granted' || permissionStatus === 'unavailable') {
+    return permissionStatus;
+  }
+  if (permissionStatus === 'blocked') {
+    return platform === 'web' ? 'blockedInBrowser' : 'blocked';
+  }
+  return 'off';
+}
+
+/** The receiver's notification permission, with the way to grant it. */
+export default function NotificationPermissionRow() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { device } = useServices();
+  const notifier = useNotifier();
+  const runAction = useAction();
+  const openSettings = useOpenSettings();
+  const permissionStatus = useNotifierState(state => state.permissionStatus);
+  const displayState = getDisplayState(permissionStatus, device.platform);
+  const isGranted = displayState === 'granted';
+  return (
+    <ListRow
+      leading={
+        <AppIcon
+          name={isGranted ? 'bell-outline' : 'bell-off-outline'}
+          color={isGranted ? undefined : colors.error}
+        />
+      }
+      title={t(`settings.notifications.${displayState}.title`)}
+      description={t(`settings.notifications.${displayState}.description`)}>
+      {displayState === 'off' && (
+        <AppButton
+          mode="tonal"
+          label={t('settings.notifications.turnOn')}
+          onPress={() => runAction(() => notifier.requestPermission())}
+          style={styles.action}
+        />
+      )}
+      {displayState === 'blocked' && (
+        <AppButton
+          mode="tonal"
+          label={t('common.openSettings')}
+          onPress={() => openSettings('notifications')}
+          style={styles.action}
+        />
+      )}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { alignSelf: 'flex-start', marginTop: 10 },
+});

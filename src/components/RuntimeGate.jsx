@@ -1,0 +1,12 @@
+import useRuntimeState from '../hooks/useRuntimeState';
+import StartupErrorScreen from '../screens/StartupErrorScreen';
+import LoadingState from './LoadingState';
+
+/** Renders `children` once the runtime has opened its storage. */
+export default function RuntimeGate({ children }) {
+  const status = useRuntimeState(state => state.status);
+  if (status === 'loading') {
+    return <LoadingState />;
+  }
+  return status === 'ready' ? children : <StartupErrorScreen status={status} />;
+}

@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import useAction from '../hooks/useAction';
+import useGrantPermission from '../hooks/useGrantPermission';
+import useRuntimeState from '../hooks/useRuntimeState';
+import useServices from '../hooks/useServices';
+import useSharer from '../hooks/useSharer';
+import useSharerState from '../hooks/useSharerState';
+import { isolateLeftToRight, isolateText } from '../i18n/bidi';
+import { ISSUE_FIXES } from '../utils/issueFixes';
+import NoticeBanner from './NoticeBanner';
+
+function getRecipient({ displayName, address }) {
+  return displayName ? isolateText(displayName) : isolateLeftToRight(address);
+}
+
+/** A banner for each condition that stops or delays sharing. */
+export default function SharerNotices() {
+  const { t } = useTranslation();
+  const { systemSettings } = useServices();
+  const sharer = useSharer();
+  const runAction = useAction();
+  const grantPermission = useGrantPermission();
+  const isOffline = useRuntimeState(state => state.isOffline);
+  const hasPendingUnlinks = useRuntimeState(state => state.hasPendingUnlinks);
+  const issues = useSharerState(state => state.issues);
+  const failedReply = useSharerState(state => state.failedReply);
+
+  async function fixIssue(issue) {
+    const { permissionName, settingsPage } = ISSUE_FIXES[issue];
+    if (permissionName) {
+      await grantPermission(permissionName, settingsPage);
+    } else {
+      await systemSettings.openPage(settingsPage);
+    }
+    await sharer.refreshPhoneStatus();
+  }
+
+  return (
+    <>
+      {isOffline && (
+        <NoticeBanner
+          icon="wifi-off"
+          text={t(
+            hasPendingUnlinks
+              ? 'linkedDevices.offlineUnlink'
+              : 'linkedDevices.offline',
+          )}
+        />
+      )}
+      {failedReply && (
+        <NoticeBanner
+          icon="alert-circle-outline"
+          tone="error"
+          title={t('linkedDevices.failedReply', {
+            recipient: getRecipient(failedReply),
+          })}
+          text={t(`failure.${failedReply.failureReason}.title`)}
+          onDismiss={() => sharer.dismissFailedReply()}
+        />
+      )}
+      {issues.map(issue => (
+        <NoticeBanner
+          key={issue}
+          icon={ISSUE_FIXES[issue].icon}
+          tone={ISSUE_FIXES[issue].tone}
+          text={t(`sharerIssues.${issue}`)}
+          actionLabel={t('sharerIssues.fix')}
+          onAction={() => runAction(() => fixIssue(issue))}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+import useSharerState from '../hooks/useSharerState';
+import useTimeFormat from '../hooks/useTimeFormat';
+import { getToneColors } from '../theme';
+import AppIcon from './AppIcon';
+import TonalCard from './TonalCard';
+
+function useSummary() {
+  const { t } = useTranslation();
+  const { formatTimeAgo } = useTimeFormat();
+  const { devices, issues, isPaused, lastRelayedAt } = useSharerState(
+    state => state,
+  );
+  const count = devices.filter(device => !device.isBroken).length;
+  if (count === 0 || issues.includes('receive_sms_denied')) {
+    return {
+      icon: 'shield-off-outline',
+      tone: 'info',
+      title: t('linkedDevices.stoppedTitle'),
+      body: t('linkedDevices.stoppedBody'),
+    };
+  }
+  if (isPaused) {
+    return {
+      icon: 'pause-circle',
+      tone: 'warning',
+      title: t('linkedDevices.pausedTitle'),
+      body: t('linkedDevices.pausedBody'),
+    };
+  }
+  return {
+    icon: 'shield-check',
+    tone: 'primary',
+    title: t('linkedDevices.sharing', { count }),
+    body:
+      lastRelayedAt === null
+        ? t('linkedDevices.nothingRelayed')
+        : t('linkedDevices.lastRelayed', {
+            timeAgo: formatTimeAgo(lastRelayedAt),
+          }),
+  };
+}
+
+/** Says at a glance whether texts are being shared. */
+export default function SharingSummary() {
+  const { icon, tone, title, body } = useSummary();
+  const { background, foreground } = getToneColors(useTheme(), tone);
+  return (
+    <TonalCard
+      accessible
+      aria-live="polite"
+      style={[styles.card, { backgroundColor: background }]}>
+      <AppIcon name={icon} size={32} color={foreground} />
+      <Text variant="headlineSmall" style={{ color: foreground }}>
+        {title}
+      </Text>
+      <Text variant="bodyMedium" style={{ color: foreground }}>
+        {body}
+      </Text>
+    </TonalCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 8, padding: 18 },
+});
