@@ -1,0 +1,68 @@
+import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import useComposerInputStyle from '../hooks/useComposerInputStyle';
+import { isTouchBrowser } from '../utils/browserPointer';
+
+/** Safari ends a composition before its Enter, and then reports only this code. */
+const IME_KEY_CODE = 229;
+
+function isSendKey({ key, keyCode, shiftKey, isComposing }) {
+  return (
+    key === 'Enter' && !shiftKey && !isComposing && keyCode !== IME_KEY_CODE
+  );
+}
+
+/** A `textarea` neither grows nor shrinks by itself. */
+function fitHeightToText(textarea) {
+  textarea.style.height = 'auto';
+  if (textarea.value !== '') {
+    textarea.style.height = `${textarea.scrollHeight}px`;
+  }
+}
+
+/**
+ * A field that grows with its text. Enter calls `onSubmit`, except on a touch
+ * screen, whose keyboard has no Shift+Enter to break a line.
+ */
+export default function ComposerInput({
+  ref,
+  value,
+  maxLineCount,
+  prefersFocus,
+  onSubmit,
+  ...inputProps
+}) {
+  const { direction } = useTheme();
+  const style = useComposerInputStyle(maxLineCount);
+  const textareaRef = useRef(null);
+  useImperativeHandle(ref, () => textareaRef.current, []);
+  useLayoutEffect(() => fitHeightToText(textareaRef.current));
+
+  function handleKeyPress(event) {
+    if (isSendKey(event.nativeEvent) && !isTouchBrowser()) {
+      event.preventDefault();
+      onSubmit();
+    }
+  }
+
+  return (
+    <TextInput
+      {...inputProps}
+      ref={textareaRef}
+      multiline
+      rows={1}
+      dir={value === '' ? direction : 'auto'}
+      autoComplete="off"
+      autoFocus={prefersFocus && !isTouchBrowser()}
+      value={value}
+      onKeyPress={handleKeyPress}
+      style={[style, styles.input]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The pill around the field shows the focus.
+  input: { outlineStyle: 'none' },
+});

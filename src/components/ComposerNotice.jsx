@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import useReceiverState from '../hooks/useReceiverState';
+import useRuntimeState from '../hooks/useRuntimeState';
+import { getSendNotice } from '../utils/phoneNotices';
+import { MAX_SEGMENT_COUNT } from '../utils/segments';
+import NoticeBanner from './NoticeBanner';
+
+/** The one thing that most stands in the way of sending, if anything does. */
+export default function ComposerNotice({ errorCode, isTooLong, simChoice }) {
+  const { t } = useTranslation();
+  const isOffline = useRuntimeState(state => state.isOffline);
+  const notice = useReceiverState(({ phone }) =>
+    getSendNotice({ phone, isOffline }),
+  );
+  const { sims, simSlot, isSimPresent, chooseSlot } = simChoice;
+
+  if (isTooLong || errorCode) {
+    const text = isTooLong
+      ? t('composer.tooLong', { maxCount: MAX_SEGMENT_COUNT })
+      : t([`composer.errors.${errorCode}`, 'common.actionFailed']);
+    return (
+      <NoticeBanner icon="alert-circle-outline" tone="error" text={text} />
+    );
+  }
+  if (!isSimPresent && sims.length > 0) {
+    const otherSlot = sims[0].slotIndex;
+    return (
+      <NoticeBanner
+        icon="sim-off-outline"
+        text={t('composer.simMissing', { slot: simSlot })}
+        actionLabel={t('composer.useSim', { slot: otherSlot })}
+        onAction={() => chooseSlot(otherSlot)}
+      />
+    );
+  }
+  return (
+    notice && (
+      <NoticeBanner
+        icon="information-outline"
+        text={t(`composer.notices.${notice}`)}
+      />
+    )
+  );
+}

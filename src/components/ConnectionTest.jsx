@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+import useAction from '../hooks/useAction';
+import useReceiver from '../hooks/useReceiver';
+import useRuntimeState from '../hooks/useRuntimeState';
+import AppButton from './AppButton';
+
+const COLOR_BY_STEP = {
+  running: 'onSurfaceVariant',
+  deviceOffline: 'onSurfaceVariant',
+  answered: 'success',
+  unanswered: 'error',
+};
+
+/** The "Test connection" button and its result. */
+export default function ConnectionTest() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const receiver = useReceiver();
+  const runAction = useAction();
+  const isOffline = useRuntimeState(state => state.isOffline);
+  const [test, setTest] = useState(null);
+  const step = isOffline ? 'deviceOffline' : test?.step;
+
+  async function runTest() {
+    setTest({ step: 'running' });
+    const hasResult = await runAction(async () => {
+      const roundTripMs = await receiver.testConnection();
+      setTest(
+        roundTripMs === null
+          ? { step: 'unanswered' }
+          : { step: 'answered', roundTripMs: Math.round(roundTripMs) },
+      );
+    });
+    if (!hasResult) {
+      setTest(null);
+    }
+  }
+
+  return (
+    <View style={styles.container}>
+      <AppButton
+        mode="tonal"
+        icon="swap-vertical"
+        label={t('simPhone.test.action')}
+        isDisabled={isOffline}
+        isLoading={step === 'running'}
+        onPress={runTest}
+      />
+      <View aria-live="polite" style={styles.result}>
+        {step && (
+          <Text
+            variant="bodyMedium"
+            style={[styles.text, { color: colors[COLOR_BY_STEP[step]] }]}>
+            {t(`simPhone.test.${step}`, { roundTripMs: test?.roundTripMs })}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', gap: 8 },
+  result: { minHeight: 20 },
+  text: { textAlign: 'center' },
+});

@@ -1,0 +1,78 @@
+import { useCallback, useRef } from 'react';
+import useAction from '../hooks/useAction';
+import useDraftSaver from '../hooks/useDraftSaver';
+import useMarkRead from '../hooks/useMarkRead';
+import useReceiver from '../hooks/useReceiver';
+import useRegionCode from '../hooks/useRegionCode';
+import { isReplyableAddress } from '../utils/address';
+import { getConversationSlot } from '../utils/sims';
+import Composer from './Composer';
+import ListActivity from './ListActivity';
+import MessageList from './MessageList';
+import NoReplyNotice from './NoReplyNotice';
+
+/** The messages of a loaded `ThreadState`, and the composer under them. */
+export default function ConversationThread({
+  thread,
+  conversation,
+  messages,
+  hasNewer,
+  firstUnreadMessageId,
+  highlightedMessageId,
+}) {
+  const { id: conversationId, address } = conversation;
+  const receiver = useReceiver();
+  const runAction = useAction();
+  const regionCode = useRegionCode(conversation.lastInboundSlot);
+  const saveDraft = useDraftSaver(conversationId);
+  const listRef = useRef(null);
+  const composerRef = useRef(null);
+  useMarkRead(conversation);
+
+  async function sendReply({ body, simSlot }) {
+    await receiver.sendReply({ conversationId, address, body, simSlot });
+    listRef.current?.jumpToNewest();
+  }
+
+  const retryReply = useCallback(
+    ({ id, failureReason }) => {
+      const options =
+        failureReason === 'sim_unavailable'
+          ? { simSlot: composerRef.current?.simSlot }
+          : {};
+      runAction(async () => {
+        await receiver.retryReply(id, options);
+        listRef.current?.jumpToNewest();
+      });
+    },
+    [receiver, runAction],
+  );
+
+  return (
+    <>
+      <ListActivity>
+        <MessageList
+          ref={listRef}
+          thread={thread}
+          messages={messages}
+          hasNewer={hasNewer}
+          firstUnreadMessageId={firstUnreadMessageId}
+          highlightedMessageId={highlightedMessageId}
+          onRetry={retryReply}
+        />
+      </ListActivity>
+      {isReplyableAddress(address, regionCode) ? (
+        <Composer
+          ref={composerRef}
+          prefersFocus
+          initialBody={conversation.draft}
+          preferredSlot={getConversationSlot(conversation, messages)}
+          onBodyChange={saveDraft}
+          onSend={sendReply}
+        />
+      ) : (
+        <NoReplyNotice />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { useTheme } from 'react-native-paper';
+import { isBatteryLow } from '../utils/phoneNotices';
+import ListRow from './ListRow';
+import TonalCard from './TonalCard';
+
+const ICON_BY_BATTERY_STATE = {
+  charging: 'battery-charging',
+  notCharging: 'battery-70',
+  lowBattery: 'battery-alert-variant-outline',
+};
+
+function getBatteryState(battery) {
+  if (battery.isCharging) {
+    return 'charging';
+  }
+  return isBatteryLow(battery) ? 'lowBattery' : 'notCharging';
+}
+
+/** Whether the SIM phone is sharing, its battery, and whether all is well. */
+export default function PhoneStatusCard({ phone }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { battery, isPaused, issues } = phone;
+  const batteryState = battery && getBatteryState(battery);
+  return (
+    <TonalCard>
+      {isPaused ? (
+        <ListRow
+          icon="pause-circle-outline"
+          color={colors.warning}
+          title={t('simPhone.pausedTitle')}
+          description={t('simPhone.pausedBody')}
+        />
+      ) : (
+        <ListRow
+          icon="message-processing-outline"
+          title={t('simPhone.sharingTitle')}
+          description={t('simPhone.sharingBody')}
+        />
+      )}
+      {battery && (
+        <ListRow
+          icon={ICON_BY_BATTERY_STATE[batteryState]}
+          color={batteryState === 'lowBattery' ? colors.error : undefined}
+          title={t('simPhone.batteryLevel', { percent: battery.percent })}
+          description={t(`simPhone.${batteryState}`)}
+        />
+      )}
+      {issues.length === 0 && (
+        <ListRow
+          icon="check-circle-outline"
+          title={t('simPhone.noIssuesTitle')}
+          description={t('simPhone.noIssuesBody')}
+        />
+      )}
+    </TonalCard>
+  );
+}

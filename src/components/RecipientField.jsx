@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import useIsBrowser from '../hooks/useIsBrowser';
+import { getTextDirection } from '../i18n/bidi';
+import AppIconButton from './AppIconButton';
+import TextField from './TextField';
+
+/** The "To" field. On a phone it switches between keyboard and dial pad. */
+export default function RecipientField({ value, ...fieldProps }) {
+  const { t } = useTranslation();
+  const isBrowser = useIsBrowser();
+  const [isDialPad, setIsDialPad] = useState(false);
+  return (
+    <TextField
+      {...fieldProps}
+      isLabelInline
+      autoFocus
+      label={t('compose.recipientLabel')}
+      placeholder={t('compose.recipientPlaceholder')}
+      value={value}
+      direction={value === '' ? undefined : getTextDirection(value)}
+      inputMode={isDialPad ? 'tel' : 'text'}
+      autoCapitalize="words"
+      autoComplete="off"
+      autoCorrect={false}
+      enterKeyHint="next"
+      trailing={
+        !isBrowser && (
+          <AppIconButton
+            icon={isDialPad ? 'keyboard-outline' : 'dialpad'}
+            label={
+              isDialPad ? t('compose.showKeyboard') : t('compose.showDialPad')
+            }
+            onPress={() => setIsDialPad(!isDialPad)}
+          />
+        )
+      }
+    />
+  );
+}

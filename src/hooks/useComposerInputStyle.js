@@ -1,0 +1,32 @@
+import { useWindowDimensions } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { MIN_TOUCH_SIZE } from '../theme';
+
+const VERTICAL_PADDING = 12;
+
+/** Leaves room for the keyboard and a message on a short window. */
+const MAX_WINDOW_FRACTION = 0.3;
+
+/** Returns the style of a field that is at most `maxLineCount` lines tall. */
+export default function useComposerInputStyle(maxLineCount) {
+  const { colors, fonts } = useTheme();
+  const { height, fontScale } = useWindowDimensions();
+  const { fontFamily, fontSize, lineHeight } = fonts.bodyLarge;
+  return {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    maxHeight: Math.min(
+      maxLineCount * lineHeight * fontScale + 2 * VERTICAL_PADDING,
+      height * MAX_WINDOW_FRACTION,
+    ),
+    paddingHorizontal: 0,
+    // iOS ignores `paddingVertical` on a multiline field.
+    paddingTop: VERTICAL_PADDING,
+    paddingBottom: VERTICAL_PADDING,
+    color: colors.onSurface,
+    fontFamily,
+    fontSize,
+    lineHeight,
+  };
+}
