@@ -19,4 +19,20 @@ const EMULATOR_PORTS = {
   functions: emulators.functions.port,
 };
 
-module.exports = { CONFIG_FILE, EMULATOR_PORTS, PROJECT_ID };
+/** What the dev entry fetches from /emulators.json. */
+const CLIENT_CONFIG = { projectId: PROJECT_ID, ports: EMULATOR_PORTS };
+
+/** The options of `firebase emulators:start` and `firebase emulators:exec`. */
+const EMULATOR_OPTIONS = `--only auth,firestore,functions --project ${PROJECT_ID} --config "${CONFIG_FILE}"`;
+
+/** The port of the dev page. */
+const WEB_PORT = Number(process.env.WEB_PORT ?? 8081);
+
+module.exports = {
+  CLIENT_CONFIG,
+  CONFIG_FILE,
+  EMULATOR_OPTIONS,
+  EMULATOR_PORTS,
+  PROJECT_ID,
+  WEB_PORT,
+};

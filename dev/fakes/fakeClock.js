@@ -43,6 +43,7 @@ export function createFakeClock() {
         .sort((first, second) => first.dueMs - second.dueMs)
         .forEach(fireTimer);
     },
+    getSkewMs: () => skewMs,
     /** Sets the error of the wall clock. Timers are not affected. */
     setSkew(newSkewMs) {
       skewMs = newSkewMs;

@@ -7,14 +7,19 @@ export function createFakeForegroundService() {
   const alarmEmitter = createEmitter();
   let wakeLockCount = 0;
 
-  return {
+  const service = {
     startService: async notification => store.setState({ notification }),
     stopService: async () => store.setState({ notification: null }),
     extendWakeLock() {
       wakeLockCount += 1;
     },
     onAlarm: alarmEmitter.subscribe,
+  };
 
+  return {
+    ...service,
+
+    service,
     store,
     isRunning: () => store.getState().notification !== null,
     getNotification: () => store.getState().notification,

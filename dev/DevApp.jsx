@@ -1,0 +1,13 @@
+import { create } from 'zustand';
+import App from '../src/App';
+
+const useMountCount = create(() => 0);
+
+/** Returns the screens to their first route while the runtime keeps running. */
+export function remountApp() {
+  useMountCount.setState(mountCount => mountCount + 1);
+}
+
+export default function DevApp({ runtime }) {
+  return <App key={useMountCount()} runtime={runtime} />;
+}

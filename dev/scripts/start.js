@@ -1,0 +1,96 @@
+// Starts the emulators and Expo, and prints the URL of the dev page.
+const { createWriteStream } = require('node:fs');
+const { devNull } = require('node:os');
+const { concurrently } = require('concurrently');
+const { EMULATOR_OPTIONS, WEB_PORT } = require('../emulatorConfig');
+const {
+  copyPublicDirectory,
+  ROOT_DIRECTORY,
+  TOOL_ENVIRONMENT,
+} = require('./environment');
+
+const PAGE_URL = `http://localhost:${WEB_PORT}`;
+
+const SERVERS = [
+  {
+    name: 'The Firebase CLI',
+    command: `firebase emulators:start ${EMULATOR_OPTIONS}`,
+    env: TOOL_ENVIRONMENT,
+    readyText: 'All emulators ready',
+  },
+  {
+    name: 'Expo',
+    command: `expo start dev --localhost --port ${WEB_PORT}`,
+    env: { ...TOOL_ENVIRONMENT, BROWSER: 'none', EXPO_UNSTABLE_HEADLESS: '1' },
+    readyText: 'Waiting on',
+  },
+];
+
+/** How much of a server's output is kept to explain its exit. */
+const MAX_OUTPUT_LENGTH = 4000;
+
+let isStopping = false;
+
+/** Resolves once `command` has printed `readyText`. Shows its output only if it exits by itself. */
+function watchServer(command, readyText) {
+  let output = '';
+  command.close.subscribe(({ exitCode }) => {
+    if (!isStopping) {
+      isStopping = true;
+      process.exitCode = 1;
+      console.error(`${output}\n${command.name} exited with ${exitCode}.`);
+    }
+  });
+  return new Promise(resolve => {
+    function appendOutput(chunk) {
+      output = output.slice(-MAX_OUTPUT_LENGTH) + chunk;
+      if (output.includes(readyText)) {
+        resolve();
+      }
+    }
+    command.stdout.subscribe(appendOutput);
+    command.stderr.subscribe(appendOutput);
+  });
+}
+
+/** Makes Metro build the bundle now, so that the page opens at once. */
+async function requestBundle() {
+  const html = await (await fetch(PAGE_URL)).text();
+  const [, bundlePath] = html.match(/<script src="([^"]+\.bundle[^"]*)"/);
+  const response = await fetch(new URL(bundlePath, PAGE_URL));
+  const body = await response.text();
+  if (!response.ok) {
+    console.error(JSON.parse(body).message);
+  }
+}
+
+async function startServers() {
+  console.log('Starting the Firebase emulators and Expo…');
+  copyPublicDirectory();
+  for (const signal of ['SIGHUP', 'SIGINT', 'SIGTERM']) {
+    process.on(signal, () => {
+      isStopping = true;
+    });
+  }
+  const { commands, result } = concurrently(SERVERS, {
+    cwd: ROOT_DIRECTORY,
+    killOthersOn: ['failure', 'success'],
+    outputStream: createWriteStream(devNull),
+  });
+  // `watchServer` reports the failure.
+  result.catch(() => {});
+
+  const [emulatorsReady, expoReady] = commands.map((command, index) =>
+    watchServer(command, SERVERS[index].readyText),
+  );
+  await Promise.all([emulatorsReady, expoReady.then(requestBundle)]);
+  console.log(`\nTextferry is running at ${PAGE_URL}\nPress Ctrl-C to stop.`);
+}
+
+startServers().catch(error => {
+  if (!isStopping) {
+    console.error(error);
+    process.exitCode = 1;
+    process.kill(process.pid, 'SIGTERM');
+  }
+});

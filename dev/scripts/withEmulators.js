@@ -1,0 +1,6 @@
+// Runs a shell command, with any further arguments, while the emulators are up.
+const { runWithEmulators } = require('./commands');
+
+const [command, ...args] = process.argv.slice(2);
+
+runWithEmulators([command, ...args.map(arg => JSON.stringify(arg))].join(' '));
