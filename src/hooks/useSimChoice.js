@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { findSim } from '../utils/sims';
+import { findSimInSlot } from '../utils/simSlots';
 import useReceiverState from './useReceiverState';
 
 /**
@@ -21,6 +21,6 @@ export default function useSimChoice(preferredSlot, hasText) {
   }
 
   const simSlot = chosenSlot ?? shownDefaultSlot;
-  const isSimPresent = findSim(sims, simSlot) !== undefined;
+  const isSimPresent = findSimInSlot(sims, simSlot) !== undefined;
   return { sims, simSlot, isSimPresent, chooseSlot };
 }
