@@ -16,6 +16,7 @@
  * @property {(query: string, onProgress: (progress: SearchProgress) => void) => () => void} searchMessages
  *   Searches message bodies. Returns a function that cancels the search.
  * @property {(conversationId: string) => Promise<Conversation | null>} loadConversation
+ * @property {(conversationKey: string) => Promise<Conversation | null>} loadConversationByKey
  * @property {(conversationId: string, changes: ConversationChanges) => Promise<void>} updateConversation
  *   Ignores an absent conversation.
  * @property {(conversationId: string) => Promise<Deletion>} deleteConversation

@@ -161,3 +161,21 @@ export async function updateRecord(transaction, conversationKey, changes = {}) {
     );
   }
 }
+
+/** Rebuilds an unreadable record from its newest messages, if there are any. */
+export async function recoverRecord(transaction, conversationKey) {
+  if (await loadRecord(transaction, conversationKey)) {
+    return;
+  }
+  const items = await readRoot(transaction, getIndexRow(conversationKey));
+  const rows = await transaction.getMany(
+    items.map(({ id }) => getMessageRow(id)),
+  );
+  const record = rows
+    .filter(Boolean)
+    .map(message => ({ message, displayName: null }))
+    .reduce(applyNewMessage, null);
+  if (record) {
+    await saveRecord(transaction, conversationKey, record);
+  }
+}

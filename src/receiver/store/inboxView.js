@@ -1,6 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 import { readCatalog } from './catalog';
 import { findUpperBound, isSameJson, splitIntoChunks } from './collections';
+import {
+  listConversationRows,
+  recoverRecord,
+  updateRecord,
+} from './conversations';
 import { getVisibleConversation } from './expiry';
 import { CONVERSATION_PREFIX, getConversationRow } from './rowKeys';
 import {
@@ -11,11 +16,14 @@ import {
   updateSummary,
 } from './summary';
 
-const RECORD_CHUNK_SIZE = 40;
+const RECORD_CHUNK_SIZE = 25;
+
+/** Lets the first screenful render before the other records are decrypted. */
+const FULL_LOAD_DELAY_MS = 200;
 
 /** @param {import('./messageStore').StoreContext} context */
 export function createInboxView(context) {
-  const { database, getTimeMs, yieldToUi, scheduleTask } = context;
+  const { database, getTimeMs, yieldToUi, scheduleTask, logFailure } = context;
   const store = createStore(() => ({
     conversations: [],
     isLoaded: false,
@@ -86,11 +94,28 @@ export function createInboxView(context) {
     ]);
   }
 
-  function saveFirstScreen(transaction) {
+  /**
+   * Corrects the cached order, and any record that a kill on iOS stored
+   * without its index.
+   */
+  async function repairFirstScreen(transaction) {
     const firstScreen = ranks
       .filter(([key]) => !publishedByKey.get(key).isArchived)
       .slice(0, FIRST_SCREEN_ROW_COUNT);
-    return updateSummary(transaction, { firstScreen });
+    const conversationKeys = firstScreen.map(([key]) => key);
+    await transaction.getMany(conversationKeys.flatMap(listConversationRows));
+    await updateSummary(transaction, { firstScreen });
+    for (const conversationKey of conversationKeys) {
+      await updateRecord(transaction, conversationKey);
+    }
+  }
+
+  async function recoverRecords(conversationKeys) {
+    for (const key of conversationKeys) {
+      await database
+        .runTransaction(transaction => recoverRecord(transaction, key))
+        .catch(logFailure);
+    }
   }
 
   /** Publishes once, because the catalog's order is not the Inbox's. */
@@ -99,12 +124,10 @@ export function createInboxView(context) {
     const conversationKeys = [
       ...new Set([...Object.keys(catalog), ...publishedByKey.keys()]),
     ];
-    const chunks = splitIntoChunks(conversationKeys, RECORD_CHUNK_SIZE);
-    for (const [index, chunk] of chunks.entries()) {
-      if (index > 0) {
-        await yieldToUi();
-      }
-      if (loadNumber !== loadCount && store.getState().isLoaded) {
+    for (const chunk of splitIntoChunks(conversationKeys, RECORD_CHUNK_SIZE)) {
+      await yieldToUi();
+      const isSuperseded = loadNumber < loadCount && store.getState().isLoaded;
+      if (isSuperseded) {
         return;
       }
       await database.runTransaction(transaction =>
@@ -112,8 +135,13 @@ export function createInboxView(context) {
       );
     }
     publishConversations(conversationKeys);
-    store.setState({ isLoaded: true, isComplete: true });
-    await database.runTransaction(saveFirstScreen);
+    await recoverRecords(
+      conversationKeys.filter(key => !recordsByKey.has(key)),
+    );
+    await database.runTransaction(repairFirstScreen).catch(logFailure);
+    if (!store.getState().isComplete) {
+      store.setState({ isLoaded: true, isComplete: true });
+    }
   }
 
   async function loadInbox() {
@@ -125,8 +153,14 @@ export function createInboxView(context) {
       await loadAllRecords(loadNumber);
       return;
     }
-    store.setState({ isLoaded: true });
-    scheduleTask(() => loadAllRecords(loadNumber), 0);
+    if (!store.getState().isLoaded) {
+      store.setState({ isLoaded: true });
+    }
+    const isScreenFull = publishedByKey.size >= FIRST_SCREEN_ROW_COUNT;
+    scheduleTask(
+      () => loadAllRecords(loadNumber),
+      isScreenFull ? FULL_LOAD_DELAY_MS : 0,
+    );
   }
 
   function applyCommit(changes) {

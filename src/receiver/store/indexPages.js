@@ -78,14 +78,23 @@ export async function readRoot(reader, indexRow) {
   return root?.items.map(decodeItem) ?? [];
 }
 
-export async function writeRoot(transaction, indexRow, items) {
-  const newestPageIds = [];
-  let item = items[0];
-  while (isReference(item)) {
-    newestPageIds.push(item.pageId);
-    item = (await readPage(transaction, item)).at(-1);
+async function listNewestPageIds(reader, item) {
+  if (!isReference(item)) {
+    return [];
   }
-  transaction.set(indexRow, { items: items.map(encodeItem), newestPageIds });
+  const children = await readPage(reader, item);
+  return [item.pageId, ...(await listNewestPageIds(reader, children.at(-1)))];
+}
+
+export async function writeRoot(transaction, indexRow, items) {
+  const oldPageIds = (await transaction.get(indexRow))?.newestPageIds ?? [];
+  const isSameTree = oldPageIds[0] === items[0]?.pageId;
+  transaction.set(indexRow, {
+    items: items.map(encodeItem),
+    newestPageIds: isSameTree
+      ? oldPageIds
+      : await listNewestPageIds(transaction, items[0]),
+  });
 }
 
 /** Reads the newest page of every level in one round trip. */

@@ -8,6 +8,7 @@ import {
   comparePositions,
   getPosition,
   isReference,
+  prefetchNewestPages,
   readPage,
   readRoot,
   takePage,
@@ -162,6 +163,9 @@ export async function updateIndex(
   );
   const overflowCount =
     entries.length > MAX_ROOT_ENTRY_COUNT ? entries.length - 1 : 0;
+  if (overflowCount > 0) {
+    await prefetchNewestPages(transaction, indexRow);
+  }
   const tree = await editTree(transaction, oldTree, [
     ...edits.filter(isInTree),
     ...entries.slice(0, overflowCount),

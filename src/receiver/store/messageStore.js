@@ -6,7 +6,8 @@ import { purgeExpiredMessages } from './purge';
 import { getConversationRow } from './rowKeys';
 import { createScheduler } from './scheduler';
 import { startSearch } from './search';
-import { clearStore } from './summary';
+import { clearStore, loadSummary } from './summary';
+import { isSweepDue, sweepOrphanedRows } from './sweep';
 import { createThreadView } from './threadView';
 import { createTrash } from './trash';
 
@@ -64,14 +65,24 @@ export function createMessageStore({ database, clock, getTimeMs, logger }) {
     };
   }
 
-  async function getConversation(transaction, conversationId) {
-    const row = getConversationRow(getConversationKey(conversationId));
-    return getVisibleConversation(await transaction.get(row), getTimeMs());
+  async function readConversation(transaction, conversationKey) {
+    const record = await transaction.get(getConversationRow(conversationKey));
+    return getVisibleConversation(record, getTimeMs());
+  }
+
+  function loadConversationByKey(conversationKey) {
+    return runTransaction(transaction =>
+      readConversation(transaction, conversationKey),
+    );
   }
 
   async function purgeExpired(serverTimeMs) {
-    await purgeExpiredMessages(context, serverTimeMs);
+    const hasPurged = await purgeExpiredMessages(context, serverTimeMs);
     await trash.emptyTrash();
+    const { sweptAt } = await runTransaction(loadSummary);
+    if (isSweepDue({ sweptAt, hasPurged, serverTimeMs })) {
+      await sweepOrphanedRows(context, locateMessage, serverTimeMs);
+    }
   }
 
   return {
@@ -80,14 +91,14 @@ export function createMessageStore({ database, clock, getTimeMs, logger }) {
     loadViews,
     getConversationKey,
     openThread,
-    getConversation,
+    loadConversationByKey,
     purgeExpired,
     searchMessages: (query, onProgress) =>
       startSearch(context, query, onProgress),
+    getConversation: (transaction, conversationId) =>
+      readConversation(transaction, getConversationKey(conversationId)),
     loadConversation: conversationId =>
-      runTransaction(transaction =>
-        getConversation(transaction, conversationId),
-      ),
+      loadConversationByKey(getConversationKey(conversationId)),
     updateConversation: (conversationId, changes) =>
       runTransaction(transaction =>
         updateRecord(transaction, getConversationKey(conversationId), changes),

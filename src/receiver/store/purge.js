@@ -8,9 +8,6 @@ import { loadSummary, updateSummary } from './summary';
 
 const ERASE_BATCH_SIZE = 200;
 
-/** The lower bound of a conversation that has only a draft. */
-const NO_MESSAGES = Number.MAX_SAFE_INTEGER;
-
 /**
  * Erases the messages of an index in batches. A batch's rows are removed one
  * commit before its entries, so a kill leaves no body that no index refers to.
@@ -55,12 +52,12 @@ export async function eraseMessages(
 }
 
 /** Raises the conversation's bound in the catalog, or removes its empty rows. */
-async function compactConversation(transaction, conversationKey) {
+async function compactConversation(transaction, conversationKey, serverTimeMs) {
   const indexRow = getIndexRow(conversationKey);
   const record = await loadRecord(transaction, conversationKey);
   const [oldestItem] = await readRoot(transaction, indexRow);
   if (oldestItem || record?.conversation) {
-    const oldestMessageAt = oldestItem?.createdAt ?? NO_MESSAGES;
+    const oldestMessageAt = oldestItem?.createdAt ?? serverTimeMs;
     await setCatalogEntry(transaction, conversationKey, oldestMessageAt);
     return;
   }
@@ -78,12 +75,12 @@ async function raiseSummaryBound(transaction) {
   }
 }
 
-/** Reads one row when no message has expired at `serverTimeMs`. */
+/** Returns false, after reading one row, when nothing is due at `serverTimeMs`. */
 export async function purgeExpiredMessages(context, serverTimeMs) {
   const { database, yieldToUi } = context;
   const summary = await database.runTransaction(loadSummary);
   if (!isExpired(summary.oldestMessageAt, serverTimeMs)) {
-    return;
+    return false;
   }
   const catalog = await database.runTransaction(readCatalog);
   const dueKeys = Object.keys(catalog).filter(conversationKey =>
@@ -95,9 +92,10 @@ export async function purgeExpiredMessages(context, serverTimeMs) {
       onIndexUpdate: transaction => updateRecord(transaction, conversationKey),
     });
     await database.runTransaction(transaction =>
-      compactConversation(transaction, conversationKey),
+      compactConversation(transaction, conversationKey, serverTimeMs),
     );
     await yieldToUi();
   }
   await database.runTransaction(raiseSummaryBound);
+  return dueKeys.length > 0;
 }

@@ -1,12 +1,15 @@
 import { AppError, getErrorCode } from '../../utils/AppError';
 
+const TIME_SLICE_MS = 12;
+
 /**
  * Runs the store's background work.
  *
  * @typedef {object} Scheduler
  * @property {(task: () => Promise<void>, delayMs: number) => void} scheduleTask
  *   Ignores a `task` that is already scheduled.
- * @property {() => Promise<void>} yieldToUi Rejects with `store_closed` after `stopTasks`.
+ * @property {() => Promise<void>} yieldToUi Waits for a timer once per time slice.
+ *   Rejects with `store_closed` after `stopTasks`.
  * @property {(error: Error) => void} logFailure
  * @property {() => void} stopTasks
  */
@@ -14,6 +17,7 @@ import { AppError, getErrorCode } from '../../utils/AppError';
 /** @returns {Scheduler} */
 export function createScheduler({ clock, logger }) {
   const cancellersByTask = new Map();
+  let sliceStartMs = clock.getMonotonicMs();
   let isStopped = false;
 
   function logFailure(error) {
@@ -34,7 +38,10 @@ export function createScheduler({ clock, logger }) {
   }
 
   async function yieldToUi() {
-    await new Promise(resolve => clock.startTimer(resolve, 0));
+    if (clock.getMonotonicMs() - sliceStartMs >= TIME_SLICE_MS) {
+      await new Promise(resolve => clock.startTimer(resolve, 0));
+      sliceStartMs = clock.getMonotonicMs();
+    }
     if (isStopped) {
       throw new AppError('store_closed', 'the message store has been closed');
     }

@@ -1,3 +1,4 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import { foldSearchText } from '../../utils/searchText';
 import { readCatalog } from './catalog';
 import { findUpperBound, splitIntoChunks } from './collections';
@@ -10,6 +11,7 @@ import { getIndexRow } from './rowKeys';
 export const MAX_SEARCH_RESULT_COUNT = 200;
 
 const ROWS_PER_TRANSACTION = 60;
+const PROGRESS_STEP_COUNT = 50;
 
 /**
  * A search keeps one cursor per conversation, sorted by position, and always
@@ -26,12 +28,12 @@ function compareCursors(left, right) {
   return comparePositions(left.position, right.position);
 }
 
-async function readCursors(transaction, indexRows) {
+async function readCursors(transaction, indexRows, min) {
   await transaction.getMany(indexRows);
   const cursors = [];
   for (const indexRow of indexRows) {
     const items = await readRoot(transaction, indexRow);
-    if (items.length > 0) {
+    if (items.length > 0 && comparePositions(items.at(-1), min) > 0) {
       cursors.push({
         indexRow,
         position: items.at(-1),
@@ -74,7 +76,8 @@ function estimateFraction(cursors, conversationCount) {
         (newestMessageAt - oldestMessageAt + 1),
     0,
   );
-  return 1 - remainingCount / conversationCount;
+  const fraction = 1 - remainingCount / conversationCount;
+  return Math.floor(fraction * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT;
 }
 
 /** Returns true when no unsearched message can be among the results. */
@@ -97,12 +100,15 @@ export function startSearch(context, query, onProgress) {
   const min = getExpiryPosition(getTimeMs());
   let matches = [];
   let results = [];
+  let lastProgress = null;
   let isCancelled = false;
 
   function reportProgress(fraction, isComplete) {
-    if (!isCancelled) {
-      const isTruncated = isComplete && matches.length > results.length;
-      onProgress({ messages: results, fraction, isComplete, isTruncated });
+    const isTruncated = isComplete && matches.length > results.length;
+    const progress = { messages: results, fraction, isComplete, isTruncated };
+    if (!isCancelled && !shallow(lastProgress, progress)) {
+      lastProgress = progress;
+      onProgress(progress);
     }
   }
 
@@ -128,7 +134,7 @@ export function startSearch(context, query, onProgress) {
         break;
       }
       const chunkCursors = await database.runTransaction(transaction =>
-        readCursors(transaction, chunk),
+        readCursors(transaction, chunk, min),
       );
       cursors.push(...chunkCursors);
     }

@@ -8,6 +8,7 @@ export const FIRST_SCREEN_ROW_COUNT = 16;
  * @typedef {object} Summary
  * @property {InboxRank[]} firstScreen The top of the Inbox. It is a cache, which each full load corrects.
  * @property {number} oldestMessageAt A lower bound on the catalog's values.
+ * @property {number} [sweptAt] The time of the last sweep for orphaned rows.
  *
  * @typedef {[conversationKey: string, isPinned: boolean, lastMessageAt: number]} InboxRank
  */
@@ -30,21 +31,25 @@ export function compareRanks(
   );
 }
 
+async function removeAllRows(transaction) {
+  const rows = await transaction.listKeys(STORE_PREFIX);
+  rows.filter(row => row !== SUMMARY_ROW).forEach(transaction.remove);
+  // Removed last, so that `isClearPending` outlasts an interrupted removal.
+  if (rows.includes(SUMMARY_ROW)) {
+    transaction.remove(SUMMARY_ROW);
+  }
+}
+
 /**
  * First completes a pending `clearStore`, so call it before other reads.
  *
  * @returns {Promise<Summary>}
  */
 export async function loadSummary(transaction) {
-  const summary = await transaction.get(SUMMARY_ROW);
-  if (!summary?.isClearPending) {
-    return summary ?? EMPTY_SUMMARY;
+  if ((await transaction.get(SUMMARY_ROW))?.isClearPending) {
+    await removeAllRows(transaction);
   }
-  const rows = await transaction.listKeys(STORE_PREFIX);
-  // The marker is removed last, so it outlasts an interrupted removal.
-  rows.filter(row => row !== SUMMARY_ROW).forEach(transaction.remove);
-  transaction.remove(SUMMARY_ROW);
-  return EMPTY_SUMMARY;
+  return (await transaction.get(SUMMARY_ROW)) ?? EMPTY_SUMMARY;
 }
 
 /** @param {Partial<Summary>} changes */
@@ -72,15 +77,18 @@ export async function updateFirstScreen(
   });
 }
 
-/** Commits a marker, then removes every row of the store. */
+async function markClearPending(transaction) {
+  const hasSummary = (await transaction.get(SUMMARY_ROW)) !== null;
+  if (hasSummary) {
+    transaction.set(SUMMARY_ROW, { isClearPending: true });
+  }
+  return hasSummary;
+}
+
+/** Removes every row, even when storage is too full to accept the marker. */
 export async function clearStore(database) {
-  await database.runTransaction(async transaction => {
-    const hasRows =
-      (await transaction.get(SUMMARY_ROW)) !== null ||
-      (await transaction.listKeys(STORE_PREFIX)).length > 0;
-    if (hasRows) {
-      transaction.set(SUMMARY_ROW, { isClearPending: true });
-    }
-  });
-  await database.runTransaction(loadSummary);
+  const isMarked = await database
+    .runTransaction(markClearPending)
+    .catch(() => false);
+  await database.runTransaction(isMarked ? loadSummary : removeAllRows);
 }

@@ -25,21 +25,26 @@ export const UNDO_PERIOD_MS = 30 * SECOND_MS;
 
 const EMPTY_DELETION = { undoDeletion: async () => {} };
 
-async function readQueue(transaction) {
+export async function readTrashQueue(transaction) {
   const queue = await transaction.get(TRASH_QUEUE_ROW);
   return queue ?? { firstNumber: 0, nextNumber: 0 };
 }
 
-async function moveEntries(transaction, sourceRow, targetRow, entries) {
-  await updateIndex(transaction, sourceRow, { removed: entries });
-  await updateIndex(transaction, targetRow, { added: entries });
+/** Overwrites the target's root and empties the source's; no page is copied. */
+async function moveIndex(transaction, sourceRow, targetRow) {
+  await writeRoot(
+    transaction,
+    targetRow,
+    await readRoot(transaction, sourceRow),
+  );
+  await writeRoot(transaction, sourceRow, []);
 }
 
-async function swapIndexes(transaction, leftRow, rightRow) {
-  const leftItems = await readRoot(transaction, leftRow);
-  const rightItems = await readRoot(transaction, rightRow);
-  await writeRoot(transaction, leftRow, rightItems);
-  await writeRoot(transaction, rightRow, leftItems);
+/** Takes time in proportion to the size of the source. */
+async function mergeIndex(transaction, sourceRow, targetRow) {
+  const entries = await listEntries(transaction, sourceRow);
+  await updateIndex(transaction, sourceRow, { removed: entries });
+  await updateIndex(transaction, targetRow, { added: entries });
 }
 
 /** Combines a deleted record with one that later messages have created. */
@@ -66,7 +71,7 @@ export function createTrash(context, locateMessage) {
   const { database, getTimeMs, scheduleTask } = context;
 
   async function enqueueDeletion(transaction, conversationKey, record) {
-    const queue = await readQueue(transaction);
+    const queue = await readTrashQueue(transaction);
     const deletion = {
       row: getDeletionRow(queue.nextNumber),
       indexRow: getDeletionIndexRow(queue.nextNumber),
@@ -93,11 +98,11 @@ export function createTrash(context, locateMessage) {
       );
     }
     if (deletion.isWholeIndex) {
-      // After the swap, only the entries added since the deletion are moved.
-      await swapIndexes(transaction, indexRow, deletion.indexRow);
+      await mergeIndex(transaction, indexRow, deletion.indexRow);
+      await moveIndex(transaction, deletion.indexRow, indexRow);
+    } else {
+      await mergeIndex(transaction, deletion.indexRow, indexRow);
     }
-    const entries = await listEntries(transaction, deletion.indexRow);
-    await moveEntries(transaction, deletion.indexRow, indexRow, entries);
     if (deletion.record?.conversation) {
       const mergedRecord = mergeRecords(deletion.record, record);
       await saveRecord(transaction, conversationKey, mergedRecord);
@@ -132,7 +137,7 @@ export function createTrash(context, locateMessage) {
       conversationKey,
       record,
     );
-    await swapIndexes(transaction, indexRow, deletion.indexRow);
+    await moveIndex(transaction, indexRow, deletion.indexRow);
     await updateRecord(transaction, conversationKey, {
       draft: '',
       isPinned: false,
@@ -161,7 +166,7 @@ export function createTrash(context, locateMessage) {
 
   /** Returns the number of the oldest deletion if it is due, and ends its undo. */
   async function claimDeletion(transaction) {
-    const { firstNumber, nextNumber } = await readQueue(transaction);
+    const { firstNumber, nextNumber } = await readTrashQueue(transaction);
     if (firstNumber === nextNumber) {
       return null;
     }
