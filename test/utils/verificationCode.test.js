@@ -11,12 +11,16 @@ function listFailures(cases) {
     .filter(({ detectedCode, expectedCode }) => detectedCode !== expectedCode);
 }
 
-test.each(['verification_codes', 'verification_codes_development'])(
-  'returns the expected code for every message in %s',
-  fixtureName => {
-    expect(listFailures(readCases(fixtureName))).toEqual([]);
-  },
-);
+test.each([
+  'verification_codes',
+  'verification_codes_development',
+  'verification_codes_edge_cases',
+  'verification_codes_set_a',
+  'verification_codes_set_b',
+  'verification_codes_set_c',
+])('returns the expected code for every message in %s', fixtureName => {
+  expect(listFailures(readCases(fixtureName))).toEqual([]);
+});
 
 test('returns the first of two codes', () => {
   expect(detectVerificationCode('Mobile OTP 4821, email OTP 9035')).toBe(

@@ -21,7 +21,19 @@ import { hasTag } from './tokens';
 
 /** Bounds the work for each candidate, which keeps detection linear. */
 const MAX_NEIGHBOR_COUNT = 8;
-const LETTER_PREFIX = /^[a-z]{1,4}$/;
+const LETTER_PREFIX = /^[a-z]{1,5}$/;
+const LABEL_TAGS = [
+  'keyword',
+  'otherCode',
+  'accountLabel',
+  'numberLabel',
+  'contactLabel',
+  'numberWord',
+  'currency',
+  'copula',
+];
+/** A year, a round amount, or groups that could be a date or a phone number. */
+const AMBIGUOUS_NUMBER = /^(?:19|20)\d\d$|00$|^\d\d-|^\d{4}-/;
 
 /** @returns {Candidate[]} */
 export function listCandidates(tokens) {
@@ -63,6 +75,10 @@ export function hasTypicalLength({ digits }) {
   return digits.length === 6;
 }
 
+export function isAmbiguous({ token }) {
+  return AMBIGUOUS_NUMBER.test(token.text);
+}
+
 /** Returns true when both tokens exist and no space separates them. */
 export function areJoined(left, right) {
   return (
@@ -102,6 +118,6 @@ function hasLetterPrefix(tokens, index) {
     areJoined(hyphen, tokens[index]) &&
     hyphen.text === '-' &&
     LETTER_PREFIX.test(letters.text) &&
-    (letters.text.length === 1 || letters.tags.length === 0)
+    (!hasTag(letters, ...LABEL_TAGS) || hasTag(tokens[index - 4], 'keyword'))
   );
 }

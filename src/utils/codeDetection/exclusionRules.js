@@ -1,22 +1,30 @@
-import { areJoined, hasTypicalLength, isAfterCopula } from './candidates';
+import {
+  areJoined,
+  hasTypicalLength,
+  isAfterCopula,
+  isAmbiguous,
+  isAtClauseEnd,
+} from './candidates';
 import { parseCodeDigits } from './normalizeBody';
 import { hasTag } from './tokens';
 
 /** Characters that make a joined number part of a mask, hash or identifier. */
 const IDENTIFIER_PART = /^[a-z*•●×+/@]/;
+const INDIAN_POSTAL_CODE = /^[1-9]\d{5}$/;
 
 /** A candidate that satisfies one of these rules is never the code. */
 export const EXCLUSION_RULES = [
   isPartOfIdentifier,
   isAmount,
   isQuantity,
-  isObjectOfPreposition,
+  isObjectOfAdposition,
   isContactNumber,
   isOtherCode,
   isLabelledNumber,
   isNameOfNextNumber,
   isPromoCode,
   isErrorCode,
+  isTrackingOrDialCode,
   isPostalPin,
 ];
 
@@ -42,18 +50,27 @@ function isAmount(candidate) {
 }
 
 /** "5200 points". */
-function isQuantity({ next }) {
-  return hasTag(next, 'unit');
+function isQuantity(candidate) {
+  const { label, next } = candidate;
+  return (
+    hasTag(next, 'unit') &&
+    (!hasTag(label, 'verificationCode') || isAmbiguous(candidate))
+  );
 }
 
-/** "Forward it to 7726" or "in 2024". */
-function isObjectOfPreposition({ previous }) {
-  return hasTag(previous, 'preposition');
+/** "Forward it to 7726", "in 2024" or "7726 par bhejein". */
+function isObjectOfAdposition({ previous, next }) {
+  return hasTag(previous, 'preposition') || hasTag(next, 'postposition');
 }
 
-/** "Helpline: 19467". */
-function isContactNumber({ label }) {
-  return hasTag(label, 'contactLabel');
+/** "Helpline: 19467", but not "the code to join the call is 4829". */
+function isContactNumber(candidate) {
+  const { label, previous, isAfterKeyword } = candidate;
+  const isKeywordValue =
+    isAfterKeyword &&
+    isAfterCopula(candidate) &&
+    (previous.text !== ':' || hasTypicalLength(candidate));
+  return hasTag(label, 'contactLabel') && !isKeywordValue;
 }
 
 /** "Postal code 60614". */
@@ -69,10 +86,16 @@ function isLabelledNumber(candidate) {
   if (hasTag(label, 'keyword', 'entry') || !(hasLabel || hasNumberWord)) {
     return false;
   }
+  if (!hasLabel && isAfterCopula(candidate) && hasTypicalLength(candidate)) {
+    // "You asked for a code, and the number is 682439".
+    return !candidate.sentenceTags.has('keyword');
+  }
   // "The OTP for your card is 902316", which Arabic writes without a copula.
   const isKeywordValue =
     isAfterCopula(candidate) ||
-    (hasTag(candidate.previous, 'accountLabel') && hasTypicalLength(candidate));
+    (hasTag(candidate.previous, 'accountLabel') &&
+      hasTypicalLength(candidate) &&
+      (isAtClauseEnd(candidate) || hasTag(candidate.next, 'validity')));
   return !(isAfterKeyword && isKeywordValue);
 }
 
@@ -88,46 +111,67 @@ function isNameOfNextNumber({ label, following: [first, second] }) {
 
 /** "Use code 5050 for 50% off". */
 function isPromoCode(candidate) {
-  const { sentenceTags, messageTags } = candidate;
+  const { sentenceTags } = candidate;
   return (
     hasTopic(candidate, 'promotion') &&
     !sentenceTags.has('verification') &&
-    !(sentenceTags.has('purpose') && hasTypicalLength(candidate)) &&
-    !messageTags.has('secrecy')
+    !(sentenceTags.has('purpose') && hasTypicalLength(candidate))
   );
 }
 
-/** "Payment declined. Code 5003". */
+/** "Payment declined. Code 5003", but not "Login failed. Enter code 4829". */
 function isErrorCode(candidate) {
-  const { sentenceTags, messageTags } = candidate;
+  const { sentenceTags } = candidate;
   return (
     hasTopic(candidate, 'failure') &&
-    !sentenceTags.has('entry') &&
-    !messageTags.has('secrecy')
+    (sentenceTags.has('failure') || !sentenceTags.has('entry'))
+  );
+}
+
+/** "Track your parcel with code 66310482" or "dial the code 2258". */
+function isTrackingOrDialCode(candidate) {
+  const { sentenceTags } = candidate;
+  return (
+    hasTopic(candidate, 'otherUse') &&
+    sentenceTags.has('otherUse') &&
+    !sentenceTags.has('verification')
   );
 }
 
 /** "We now deliver to PIN code 560034". */
 function isPostalPin({ digits, label, sentenceTags, messageTags }) {
+  const isAboutDelivery =
+    hasTag(label, 'pin') &&
+    sentenceTags.has('handover') &&
+    !messageTags.has('entry');
   return (
-    /^[1-9]\d{5}$/.test(digits) &&
+    INDIAN_POSTAL_CODE.test(digits) &&
     sentenceTags.has('pin') &&
-    messageTags.has('postalAddress') &&
+    (messageTags.has('postalAddress') || isAboutDelivery) &&
     !hasTag(label, 'verificationCode') &&
     !messageTags.has('secrecy')
   );
 }
 
 /**
- * Returns true when the topic `tag` explains a code that is not named as a
- * verification code. "Your code is 123456" outweighs another sentence's topic.
+ * Returns true when the topic `tag` explains a code that is neither named as a
+ * verification code nor called secret. "Your code is 1234" outweighs the topic
+ * of another sentence.
  */
 function hasTopic(candidate, tag) {
-  const { sentenceTags, messageTags } = candidate;
-  if (sentenceTags.has('verificationCode') || sentenceTags.has('pin')) {
+  const { label, sentenceTags, messageTags } = candidate;
+  const nameTags = hasTag(label, 'keyword')
+    ? new Set(label.tags)
+    : sentenceTags;
+  if (
+    nameTags.has('verificationCode') ||
+    nameTags.has('pin') ||
+    messageTags.has('secrecy')
+  ) {
     return false;
   }
   const isTypicalStatement =
-    hasTypicalLength(candidate) && sentenceTags.has('copula');
+    sentenceTags.has('copula') &&
+    (sentenceTags.has('possessive') || hasTypicalLength(candidate));
   return (isTypicalStatement ? sentenceTags : messageTags).has(tag);
 }

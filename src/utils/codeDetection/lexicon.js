@@ -20,17 +20,21 @@ import urdu from './languages/urdu';
  * @property {string} [verification] Shows that the message verifies someone.
  * @property {string} [purpose] Shows that only beside a code or an `entry` verb.
  * @property {string} [secrecy] "Do not share".
+ * @property {string} [validity] Says how long a code works: "valid".
  * @property {string} [entry] Tells the reader to type or hand over a number.
+ * @property {string} [handover] Qualifies a code that releases goods or money: "delivery".
  * @property {string} [otherCodeKind] Qualifies a code of another kind: "postal".
  * @property {string} [promotion] Shows that the message advertises.
  * @property {string} [failure] Shows that the message reports an error.
+ * @property {string} [otherUse] Shows that a code is for tracking or dialling.
  * @property {string} [postalAddress] Shows that the message is about a location.
  * @property {string} [accountLabel] Precedes a card, account or phone number.
  * @property {string} [numberLabel] Precedes a reference, an amount or a year.
  * @property {string} [contactLabel] Precedes a number to call.
  * @property {string} [preposition] Never directly precedes a code: "to 7726".
+ * @property {string} [postposition] Never directly follows a code: "7726 par".
  * @property {string} [currency] Precedes or follows an amount.
- * @property {string} [unit] A unit or postposition that never follows a code.
+ * @property {string} [unit] Follows a quantity or a number to dial: "points".
  * @property {string} [copula] Links a name to its value: "is", ":".
  * @property {string} [filler] Skipped between a name and its value.
  * @property {string} [numberWord] "Number", as in "order number".

@@ -5,7 +5,8 @@ const PLACEHOLDER_NUMBER = ' 0 ';
 
 const NON_CODE_PATTERNS = Object.values({
   url: /(?:https?:\/\/|www\.|\.[a-z]{2,12}\/)[!-~]*/g,
-  ussdCode: /\*[\d*]{1,30}#|#[\d*]{1,30}\*/g,
+  ussdCode: /[*#][\d*]{1,30}#|#[\d*]{1,30}\*/g,
+  maskedNumber: /(?:(?:[*•●]{2}|xxx|\bxx)[ -]| \.{2,3})\d{4}\b/g,
   internationalPhoneNumber: /\+\d{1,3}(?:[ -]\d{1,8}){1,3}/g,
   bracketedPhoneNumber: /\(\d{2,4}\) ?\d{3,4}[ -]\d{4}\b/g,
   // Chinese puts no space after a comma: "4471,10分钟" is a code and a duration.
@@ -34,6 +35,7 @@ export function normalizeBody(body) {
     .replace(/\s+/g, space => (space.includes('\n') ? '\n' : ' '))
     .replace(APP_HASH_MARKER, '')
     .replace(/:\n/g, ': ')
+    .replace(/\b(\d{3}) - (\d{3})\b/g, '$1-$2')
     .replace(EMPHASIZED_NUMBER, '$1 $3 ');
   return NON_CODE_PATTERNS.reduce(
     (result, pattern) => result.replace(pattern, PLACEHOLDER_NUMBER),

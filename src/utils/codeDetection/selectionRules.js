@@ -1,18 +1,33 @@
-import { hasTypicalLength, isAfterCopula, isAtClauseEnd } from './candidates';
+import {
+  hasTypicalLength,
+  isAfterCopula,
+  isAmbiguous,
+  isAtClauseEnd,
+} from './candidates';
 import { hasTag } from './tokens';
-
-/** A year, or groups that are as likely to be a date or a phone number. */
-const AMBIGUOUS_NUMBER = /^(?:(?:19|20)\d\d$|\d\d-|\d{4}-)/;
 
 /** From the strongest evidence to the weakest. The first rule to match wins. */
 export const SELECTION_RULES = [
+  isNamedVerificationCode,
   isLabelledByKeyword,
   isStatedAsCode,
   isToBeEntered,
-  isBesideKeywordPhrase,
+  isAfterKeywordPhrase,
+  isBeforeKeywordPhrase,
   isSetApart,
   isTypicalCodeInContext,
 ];
+
+/** "Your OTP is 1234" or "1234 is your OTP". */
+function isNamedVerificationCode(candidate) {
+  const { label, following } = candidate;
+  return (
+    hasTag(label, 'verificationCode') ||
+    (isAtClauseStart(candidate) &&
+      hasTag(following[0], 'copula', 'possessive') &&
+      isFollowedBy(candidate, 'verificationCode', 6))
+  );
+}
 
 /** "Your code is 1234". */
 function isLabelledByKeyword({ label }) {
@@ -35,45 +50,63 @@ function isStatedAsCode(candidate) {
 }
 
 /** "Enter 1234 to sign in", or with the verb last, "1234 darj karein". */
-function isToBeEntered({ label, following, sentenceTags, messageTags }) {
-  const hasEntryVerb = [label, ...following.slice(0, 3)].some(token =>
-    hasTag(token, 'entry'),
-  );
+function isToBeEntered(candidate) {
+  const { label, sentenceTags, messageTags } = candidate;
   return (
-    hasEntryVerb &&
-    sentenceTags.has('entry') &&
-    (sentenceTags.has('purpose') || isAboutVerification(messageTags))
+    (hasTag(label, 'entry') || isFollowedBy(candidate, 'entry', 3)) &&
+    (sentenceTags.has('purpose') ||
+      isAboutVerification(isAmbiguous(candidate) ? sentenceTags : messageTags))
   );
 }
 
-/** "Code for Zembry 1234." or "1234 Zembry login code". */
-function isBesideKeywordPhrase(candidate) {
-  const { isAfterKeyword, sentenceTags } = candidate;
+/** "Code for Zembry 1234." or "Zembry code for you 1234 valid today". */
+function isAfterKeywordPhrase(candidate) {
   return (
     !isAmbiguous(candidate) &&
-    ((isAfterKeyword && isAtClauseEnd(candidate)) ||
-      (isAtClauseStart(candidate) && sentenceTags.has('verificationCode')))
+    candidate.isAfterKeyword &&
+    (isAtClauseEnd(candidate) || isFollowedBy(candidate, 'validity', 4))
+  );
+}
+
+/** "1234 Zembry login code" or "1234 is the number to verify your phone". */
+function isBeforeKeywordPhrase(candidate) {
+  return (
+    !isAmbiguous(candidate) &&
+    (isAtClauseStart(candidate) || isAfterCopula(candidate)) &&
+    (isFollowedBy(candidate, 'keyword', 3) ||
+      (isFollowedBy(candidate, 'copula', 1) &&
+        isFollowedBy(candidate, 'verification', 6)))
   );
 }
 
 /** "You asked for a code. It is 1234", or a number on its own line. */
 function isSetApart(candidate) {
-  const { label, messageTags } = candidate;
+  const { label, sentenceTags, messageTags } = candidate;
+  const isIntroduced =
+    isAfterCopula(candidate) &&
+    (isAboutVerification(sentenceTags) ||
+      sentenceTags.has('entry') ||
+      sentenceTags.has('validity'));
   return (
     !isAmbiguous(candidate) &&
     (messageTags.has('keyword') || hasTag(label, 'verification')) &&
-    (isAfterCopula(candidate) || isAtClauseStart(candidate)) &&
+    (isIntroduced || isAtClauseStart(candidate)) &&
     isAtClauseEnd(candidate)
   );
 }
 
-/** Six unexplained digits in a message about verification. */
+/** Six or eight unexplained digits in a message about verification. */
 function isTypicalCodeInContext(candidate) {
+  const { sentenceTags, messageTags } = candidate;
+  const isLongCode =
+    candidate.digits.length === 8 && sentenceTags.has('purpose');
+  const hasOtherSubject =
+    sentenceTags.has('numberLabel') || sentenceTags.has('contactLabel');
   return (
-    hasTypicalLength(candidate) &&
+    (hasTypicalLength(candidate) || isLongCode) &&
     !isAmbiguous(candidate) &&
-    !candidate.sentenceTags.has('otherCode') &&
-    isAboutVerification(candidate.messageTags)
+    !sentenceTags.has('otherCode') &&
+    isAboutVerification(hasOtherSubject ? sentenceTags : messageTags)
   );
 }
 
@@ -81,8 +114,12 @@ function isAboutVerification(tags) {
   return tags.has('keyword') || tags.has('verification') || tags.has('secrecy');
 }
 
-function isAmbiguous({ token }) {
-  return AMBIGUOUS_NUMBER.test(token.text);
+/** Returns true when one of the next `tokenCount` tokens of the sentence has `tag`. */
+function isFollowedBy({ following, sentenceTags }, tag, tokenCount) {
+  return (
+    sentenceTags.has(tag) &&
+    following.slice(0, tokenCount).some(token => hasTag(token, tag))
+  );
 }
 
 /** A sender's signature in brackets does not count as part of the clause. */

@@ -78,7 +78,9 @@ function getKindTags(qualifier) {
   if (hasTag(qualifier, 'otherCodeKind')) {
     return ['otherCode'];
   }
-  if (hasTag(qualifier, 'verification', 'purpose', 'verificationCode')) {
+  if (
+    hasTag(qualifier, 'verification', 'purpose', 'handover', 'verificationCode')
+  ) {
     return ['keyword', 'verificationCode'];
   }
   return null;

@@ -35,4 +35,7 @@ export default {
   numberWord: `号, 號, 号码, 號碼`,
   possessive: `您, 你`,
   neutral: `元旦, 点击, 點擊, 个人, 收到, 用于, 用於, 数码`,
+  handover: `取件, 取货, 取貨, 提货, 收货, 签收, 取款`,
+  validity: `有效, 失效`,
+  otherUse: `物流, 追踪, 追蹤, 拨, 撥`,
 };
