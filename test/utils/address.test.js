@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getCountries, getExampleNumber } from 'libphonenumber-js/mobile';
 import mobileExamples from 'libphonenumber-js/mobile/examples';
 import {
