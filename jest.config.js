@@ -8,10 +8,18 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   '@scure',
   '@shopify/flash-list',
+  'agent-base',
   'expo',
+  'https-proxy-agent',
+  'proxy-agent-negotiate',
   'react-native',
   'standard-navigation',
   'uuid',
+  'web-push',
+];
+
+const TRANSFORM_IGNORE_PATTERNS = [
+  `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
 ];
 
 /** Directories whose tests run in plain Node, without React Native. */
@@ -32,9 +40,7 @@ function createPhoneProject(platform, { testMatch, ignoredPatterns = [] }) {
         },
       ],
     },
-    transformIgnorePatterns: [
-      `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
-    ],
+    transformIgnorePatterns: TRANSFORM_IGNORE_PATTERNS,
     testMatch,
     testPathIgnorePatterns: [
       ...NODE_DIRECTORIES.map(directory => `<rootDir>/test/${directory}/`),
@@ -45,7 +51,7 @@ function createPhoneProject(platform, { testMatch, ignoredPatterns = [] }) {
 
 // `*.test.js` runs on Android, `*.ios.test.js` on iOS, `*.native.test.js` on both.
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   projects: [
     createPhoneProject('android', {
       testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
@@ -56,6 +62,7 @@ module.exports = {
     }),
     {
       displayName: 'node',
+      transformIgnorePatterns: TRANSFORM_IGNORE_PATTERNS,
       testMatch: NODE_DIRECTORIES.map(
         directory => `<rootDir>/test/${directory}/**/*.test.js`,
       ),

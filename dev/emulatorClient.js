@@ -5,13 +5,7 @@ import { connectFirestoreEmulator, disableNetwork } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { createRelayClient } from '../src/relay/relayClient';
 import { AppError } from '../src/utils/AppError';
-
-const CALLABLE_NAMES = [
-  'createLinkCode',
-  'resolveLinkCode',
-  'redeemCode',
-  'setLinkState',
-];
+import CALLABLE_NAMES from './callableNames.json';
 
 /** The emulators accept any API key. */
 export function createFirebaseConfig(projectId) {

@@ -16,8 +16,9 @@ function runCommand(command, environment) {
 }
 
 function runWithEmulators(command) {
+  const script = `node dev/scripts/warmUpFunctions.js && ${command}`;
   runCommand(
-    `firebase emulators:exec ${EMULATOR_OPTIONS} --log-verbosity QUIET ${JSON.stringify(command)}`,
+    `firebase emulators:exec ${EMULATOR_OPTIONS} --log-verbosity QUIET ${JSON.stringify(script)}`,
   );
 }
 

@@ -13,6 +13,8 @@ const TOOL_ENVIRONMENT = {
   EXPO_NO_TELEMETRY: '1',
   EXPO_OFFLINE: '1',
   METADATA_SERVER_DETECTION: 'none',
+  // In seconds. After the default of 10, a busy emulator runs with no functions.
+  FUNCTIONS_DISCOVERY_TIMEOUT: '120',
 };
 
 /** Expo accepts neither a public directory outside dev/ nor a symbolic link to one. */

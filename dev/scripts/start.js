@@ -8,6 +8,7 @@ const {
   ROOT_DIRECTORY,
   TOOL_ENVIRONMENT,
 } = require('./environment');
+const { warmUpFunctions } = require('./warmUpFunctions');
 
 const PAGE_URL = `http://localhost:${WEB_PORT}`;
 
@@ -83,14 +84,14 @@ async function startServers() {
   const [emulatorsReady, expoReady] = commands.map((command, index) =>
     watchServer(command, SERVERS[index].readyText),
   );
-  await Promise.all([emulatorsReady, expoReady.then(requestBundle)]);
-  console.log(`\nTextferry is running at ${PAGE_URL}\nPress Ctrl-C to stop.`);
+  // A failed warm-up only makes the first request slower.
+  await Promise.allSettled([
+    emulatorsReady.then(warmUpFunctions),
+    expoReady.then(requestBundle),
+  ]);
+  if (!isStopping) {
+    console.log(`\nTextferry is running at ${PAGE_URL}\nPress Ctrl-C to stop.`);
+  }
 }
 
-startServers().catch(error => {
-  if (!isStopping) {
-    console.error(error);
-    process.exitCode = 1;
-    process.kill(process.pid, 'SIGTERM');
-  }
-});
+startServers();

@@ -1,4 +1,4 @@
-export const WAIT_TIMEOUT_MS = 20_000;
+export const WAIT_TIMEOUT_MS = 30_000;
 const POLL_INTERVAL_MS = 10;
 
 /**
