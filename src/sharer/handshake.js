@@ -10,6 +10,9 @@ import { getLinkErrorReason } from '../relay/linkErrors';
 import { keepListening } from '../relay/listener';
 import { readPresenceDocument } from '../relay/presence';
 
+/** The receiver writes its presence a moment after redeeming the code. */
+const PRESENCE_POLL_INTERVAL_MS = 400;
+
 /**
  * The life of one link code, from its creation to the check number. Its
  * secrets stay in memory, so a code ends with the process.
@@ -32,8 +35,8 @@ export function startHandshake(
     keyPair.publicKey,
   );
   const getClient = async () => (await connection.signIn()).client;
-  let cancelExpiry = null;
-  let isRedeemed = false;
+  let isCodeCreated = false;
+  let redeemedChannel = null;
   let peer = null;
 
   function reportState(state) {
@@ -48,12 +51,18 @@ export function startHandshake(
   }
 
   function reportNoNetwork() {
-    if (cancelExpiry === null) {
+    if (!isCodeCreated) {
       reportState({ step: 'failed', errorReason: 'no_network' });
     }
   }
 
-  async function requestCode() {
+  function expireUnusedCode() {
+    if (redeemedChannel === null) {
+      endHandshake({ step: 'code_expired' });
+    }
+  }
+
+  async function createCode() {
     const { client, uid } = await connection.signIn();
     await saveChannel({ channelId, uid });
     const { issuedAtServer, expiresAtServer } = await client.createLinkCode({
@@ -61,11 +70,9 @@ export function startHandshake(
       nonce,
       sharerEphemeralPublicKey: base64.encode(keyPair.publicKey),
     });
+    isCodeCreated = true;
     const lifetimeMs = expiresAtServer - issuedAtServer;
-    cancelExpiry = scope.startTimer(
-      () => endHandshake({ step: 'code_expired' }),
-      lifetimeMs,
-    );
+    scope.startTimer(expireUnusedCode, lifetimeMs);
     const expiresAtMonotonicMs = clock.getMonotonicMs() + lifetimeMs;
     reportState({
       step: 'showing_code',
@@ -77,8 +84,8 @@ export function startHandshake(
 
   const codeTask = scope.createTask('create_link_code', async () => {
     try {
-      if (cancelExpiry === null) {
-        await requestCode();
+      if (!isCodeCreated) {
+        await createCode();
       }
     } catch (error) {
       if (error.reason === 'no_network') {
@@ -90,7 +97,8 @@ export function startHandshake(
   });
 
   /** The receiver's presence decrypts only if both sides derived the same key. */
-  function watchReceiver({ linkId, sharerId, receiverId, receiverPublicKey }) {
+  function authenticateReceiver(document) {
+    const { linkId, sharerId, receiverId, receiverPublicKey } = redeemedChannel;
     const peerPublicKey = base64.decode(receiverPublicKey);
     const sharedKey = deriveSharedKey({
       role: 'sharer',
@@ -98,87 +106,77 @@ export function startHandshake(
       keyPair,
       peerPublicKey,
     });
-    const sender = { sharedKey, linkId, senderRole: 'receiver' };
-    const link = {
-      role: 'sharer',
-      channelId,
-      linkId,
-      uid: sharerId,
-      peerUid: receiverId,
-    };
-    keepListening(scope, 'watch_new_receiver', {
-      getClient,
-      attachListener: (client, observer) =>
-        client.watchPresence(channelId, receiverId, observer),
-      onValue(document) {
-        const presence = readPresenceDocument(sender, document, logger);
-        if (presence && peer === null) {
-          peer = {
-            link,
-            sharedKey,
-            presence,
-            seenAtMonotonicMs: clock.getMonotonicMs(),
-          };
-          const { name: deviceName, platform } = presence;
-          reportState({
-            step: 'confirming',
-            checkNumber: deriveCheckNumber(sharedKey),
-            deviceName,
-            platform,
-          });
-        }
+    const presence = readPresenceDocument(
+      { sharedKey, linkId, senderRole: 'receiver' },
+      document,
+      logger,
+    );
+    if (presence === null) {
+      return;
+    }
+    const { name, platform, lastSeenAt } = presence;
+    peer = {
+      link: {
+        role: 'sharer',
+        channelId,
+        linkId,
+        uid: sharerId,
+        peerUid: receiverId,
+        name,
+        platform,
       },
+      sharedKey,
+      monotonicToServerMs: lastSeenAt - clock.getMonotonicMs(),
+    };
+    reportState({
+      step: 'confirming',
+      checkNumber: deriveCheckNumber(sharedKey),
+      deviceName: name,
+      platform,
     });
   }
 
-  function handleRedemption(channel) {
-    isRedeemed = true;
-    cancelExpiry?.();
-    scope.startTimer(
-      () => endHandshake({ step: 'failed', errorReason: 'expired' }),
-      CONFIRMATION_TIMEOUT_MS,
-    );
-    try {
-      watchReceiver(channel);
-    } catch {
-      logger.logWarning('invalid_receiver_public_key');
-      endHandshake({ step: 'failed', errorReason: 'unknown' });
+  const receiverTask = scope.createTask('authenticate_receiver', async () => {
+    const document = await (
+      await getClient()
+    ).fetchPresence(channelId, redeemedChannel.receiverId);
+    if (document === null) {
+      receiverTask.scheduleRun(PRESENCE_POLL_INTERVAL_MS);
+    } else {
+      authenticateReceiver(document);
+    }
+  });
+
+  function handleChannel(channel) {
+    if (channel === null) {
+      codeTask.requestRun();
+    } else if (channel.state === 'unlinked') {
+      endHandshake({ step: 'failed', errorReason: 'cancelled' });
+    } else if (channel.used && redeemedChannel === null) {
+      redeemedChannel = channel;
+      scope.startTimer(
+        () => endHandshake({ step: 'failed', errorReason: 'expired' }),
+        CONFIRMATION_TIMEOUT_MS,
+      );
+      receiverTask.requestRun();
     }
   }
 
-  // The code is requested once this listener is live, so no redemption is missed.
+  // The code is created once this listener is live, so no redemption is missed.
   keepListening(scope, 'watch_new_channel', {
     getClient,
     attachListener: (client, observer) =>
       client.watchChannel(channelId, observer),
-    onValue(channel) {
-      if (channel === null) {
-        codeTask.requestRun();
-      } else if (channel.state === 'unlinked') {
-        endHandshake({ step: 'failed', errorReason: 'cancelled' });
-      } else if (channel.used && !isRedeemed) {
-        handleRedemption(channel);
-      }
-    },
+    onValue: handleChannel,
     onDisconnect: reportNoNetwork,
   });
 
   return {
     /** Returns the link as of now, and its key. Requires the `confirming` step. */
     getResult() {
-      const { link, sharedKey, presence, seenAtMonotonicMs } = peer;
-      const linkedAt = Math.round(
-        presence.lastSeenAt + clock.getMonotonicMs() - seenAtMonotonicMs,
-      );
-      return {
-        link: {
-          ...link,
-          linkedAt,
-          name: presence.name,
-          platform: presence.platform,
-        },
-        sharedKey,
-      };
+      const { link, sharedKey, monotonicToServerMs } = peer;
+      const linkedAt = Math.round(clock.getMonotonicMs() + monotonicToServerMs);
+      return { link: { ...link, linkedAt }, sharedKey };
     },
   };
 }
