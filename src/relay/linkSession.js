@@ -72,6 +72,13 @@ export function createLinkSession(core, link, handlers) {
     });
     watchPeerPresence(context);
     onPeerPresence(reconcileTask.requestRun);
+    scope.addCleanup(
+      core.settings.subscribe((settings, previous) => {
+        if (settings.deviceName !== previous.deviceName) {
+          schedulePresence();
+        }
+      }),
+    );
     uploadTask.requestRun();
   }
 
