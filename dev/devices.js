@@ -20,14 +20,25 @@ export const DEVICES = [
   },
 ];
 
+/**
+ * The page's frames are subdomains of this host. Under plain `localhost` they
+ * would be third-party sites, which many browsers deny storage.
+ */
+export const PAGE_HOSTNAME = 'textferry.localhost';
+
 export function findDevice(hostname) {
-  return DEVICES.find(({ id }) => hostname === `${id}.localhost`);
+  return DEVICES.find(({ id }) => hostname.startsWith(`${id}.`));
 }
 
-export function getDeviceOrigin(deviceId, port) {
-  return `http://${deviceId}.localhost:${port}`;
+export function getPageOrigin() {
+  return `http://${PAGE_HOSTNAME}:${window.location.port}`;
 }
 
-export function getDevPageOrigin(port) {
-  return `http://localhost:${port}`;
+export function getFrameOrigin(deviceId) {
+  return `http://${deviceId}.${PAGE_HOSTNAME}:${window.location.port}`;
+}
+
+/** Differs from the frame's origin, so that one fake phone never runs twice. */
+export function getStandaloneOrigin(deviceId) {
+  return `http://${deviceId}.localhost:${window.location.port}`;
 }

@@ -7,7 +7,7 @@ import { registerHeadlessTask } from '../src/platform/headlessTask';
 import { createRuntime } from '../src/runtime/runtime';
 import { createBrowserRuntime } from './browserDevice/browserRuntime';
 import DevApp from './DevApp';
-import { findDevice } from './devices';
+import { findDevice, getPageOrigin, PAGE_HOSTNAME } from './devices';
 import { createPhoneServices } from './phoneServices';
 
 const DevPage = lazy(() => import('./page/DevPage'));
@@ -27,8 +27,10 @@ function startInBrowser() {
   const device = findDevice(window.location.hostname);
   if (device) {
     startApp(createBrowserRuntime(device));
-  } else {
+  } else if (window.location.hostname === PAGE_HOSTNAME) {
     registerRootComponent(() => <DevPage />);
+  } else {
+    window.location.replace(getPageOrigin());
   }
 }
 

@@ -1,4 +1,4 @@
-import { getDevPageOrigin } from '../devices';
+import { getPageOrigin } from '../devices';
 
 /** Returns what the control panel shows about this device. */
 function readDeviceState({ runtime, fakes }) {
@@ -28,7 +28,7 @@ function watchDeviceState({ runtime, fakes }, listener) {
 
 /** Reports this frame's state to the dev page and runs the commands that it sends. */
 export function connectToDevPage(devDevice) {
-  const pageOrigin = getDevPageOrigin(window.location.port);
+  const pageOrigin = getPageOrigin();
   let reportTimeoutId;
 
   function scheduleReport() {

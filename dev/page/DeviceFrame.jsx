@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { getStandaloneOrigin } from '../devices';
 import StatusBar from './StatusBar';
 
 /** A wide frame is scaled down until it has room for the app's two panes. */
@@ -33,7 +34,10 @@ export default function DeviceFrame({
         <button className="plain" onClick={device.restartApp}>
           Restart app
         </button>
-        <a href={device.origin} target="_blank" rel="noreferrer">
+        <a
+          href={getStandaloneOrigin(device.id)}
+          target="_blank"
+          rel="noreferrer">
           Open alone
         </a>
       </div>

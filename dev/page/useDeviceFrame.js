@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { DEVICES, getDeviceOrigin } from '../devices';
+import { DEVICES, getFrameOrigin } from '../devices';
 
 function sendCommand({ deviceId, origin }, commandName, args) {
   const { port1, port2 } = new MessageChannel();
@@ -18,7 +18,7 @@ function sendCommand({ deviceId, origin }, commandName, args) {
  * undefined until the device has loaded.
  */
 export default function useDeviceFrame(deviceId) {
-  const origin = getDeviceOrigin(deviceId, window.location.port);
+  const origin = getFrameOrigin(deviceId);
   const [report, setReport] = useState(null);
 
   useEffect(() => {
