@@ -22,9 +22,12 @@ import { createVisibilityService } from './visibility';
 /** @returns {import('../types/ServiceTypes').Services} */
 export function createPlatformServices() {
   const secureStorage = createSecureStorageService();
+  let relayClient;
   return {
-    loadRelayClient: async () =>
-      createRelayClient(initializeFirebase(FIREBASE_CONFIG)),
+    async loadRelayClient() {
+      relayClient ??= createRelayClient(initializeFirebase(FIREBASE_CONFIG));
+      return relayClient;
+    },
     storage: createStorageService(),
     secureStorage,
     clock: createClockService(),
