@@ -2,9 +2,11 @@
  * Every conversation key, in a fixed number of hash buckets. A key maps to a
  * lower bound on the `createdAt` of its messages, which directs the purge.
  */
+import { splitIntoChunks } from '../../utils/chunks';
 import { CONVERSATION_PREFIX, getCatalogRow } from './rowKeys';
 
 const BUCKET_COUNT = 64;
+const BUCKETS_PER_TRANSACTION = 16;
 const BUCKET_ROWS = Array.from({ length: BUCKET_COUNT }, (_, index) =>
   getCatalogRow(index),
 );
@@ -39,6 +41,22 @@ export async function readCatalog(transaction) {
     }
   }
   return Object.assign({}, ...(await transaction.getMany(BUCKET_ROWS)));
+}
+
+/** Like `readCatalog`, but in several short transactions. */
+export async function loadCatalog({ database, yieldToUi }) {
+  const catalog = {};
+  for (const rows of splitIntoChunks(BUCKET_ROWS, BUCKETS_PER_TRANSACTION)) {
+    const buckets = await database.runTransaction(({ getMany }) =>
+      getMany(rows),
+    );
+    if (buckets.includes(null)) {
+      return database.runTransaction(readCatalog);
+    }
+    Object.assign(catalog, ...buckets);
+    await yieldToUi();
+  }
+  return catalog;
 }
 
 export async function setCatalogEntry(

@@ -1,11 +1,3 @@
-export function splitIntoChunks(items, chunkSize) {
-  const chunks = [];
-  for (let start = 0; start < items.length; start += chunkSize) {
-    chunks.push(items.slice(start, start + chunkSize));
-  }
-  return chunks;
-}
-
 /** @returns {Map<any, any[]>} The items by key, in their original order. */
 export function groupItems(items, getKey) {
   const groups = new Map();

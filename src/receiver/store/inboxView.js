@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
-import { readCatalog } from './catalog';
-import { findUpperBound, isSameJson, splitIntoChunks } from './collections';
+import { splitIntoChunks } from '../../utils/chunks';
+import { loadCatalog } from './catalog';
+import { findUpperBound, isSameJson } from './collections';
 import {
   listConversationRows,
   recoverRecord,
@@ -120,7 +121,7 @@ export function createInboxView(context) {
 
   /** Publishes once, because the catalog's order is not the Inbox's. */
   async function loadAllRecords(loadNumber) {
-    const catalog = await database.runTransaction(readCatalog);
+    const catalog = await loadCatalog(context);
     const conversationKeys = [
       ...new Set([...Object.keys(catalog), ...publishedByKey.keys()]),
     ];

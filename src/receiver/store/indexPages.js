@@ -1,5 +1,5 @@
 import { bytesToHex, randomBytes } from '@noble/ciphers/utils.js';
-import { splitIntoChunks } from './collections';
+import { splitIntoChunks } from '../../utils/chunks';
 import { getPageRow } from './rowKeys';
 
 const MAX_PAGE_ITEM_COUNT = 32;
@@ -63,6 +63,9 @@ export async function takePage(transaction, reference) {
 
 /** Stores `items` in new pages of even size, and returns their references. */
 export function writePages(transaction, items) {
+  if (items.length === 0) {
+    return [];
+  }
   const pageCount = Math.ceil(items.length / MAX_PAGE_ITEM_COUNT);
   const pageSize = Math.ceil(items.length / pageCount);
   return splitIntoChunks(items, pageSize).map(pageItems => {

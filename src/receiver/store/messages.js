@@ -9,7 +9,12 @@ import {
   saveRecord,
   updateRecord,
 } from './conversations';
-import { comparePositions, getPosition } from './indexPages';
+import {
+  comparePositions,
+  countUnread,
+  getPosition,
+  readRoot,
+} from './indexPages';
 import {
   createEntry,
   findEntry,
@@ -176,6 +181,10 @@ export function createMessageOperations(getConversationKey) {
         isMarkedUnread: false,
       });
       return markReadThrough(transaction, conversationKey, null);
+    }
+    const items = await readRoot(transaction, getIndexRow(conversationKey));
+    if (countUnread(items) === 0) {
+      return null;
     }
     const location = await locateMessage(transaction, throughMessageId);
     return location?.conversationKey === conversationKey

@@ -1,4 +1,9 @@
-import { readCatalog, removeCatalogEntry, setCatalogEntry } from './catalog';
+import {
+  loadCatalog,
+  readCatalog,
+  removeCatalogEntry,
+  setCatalogEntry,
+} from './catalog';
 import { loadRecord, updateRecord } from './conversations';
 import { getExpiryPosition, isExpired } from './expiry';
 import { readRoot } from './indexPages';
@@ -82,7 +87,7 @@ export async function purgeExpiredMessages(context, serverTimeMs) {
   if (!isExpired(summary.oldestMessageAt, serverTimeMs)) {
     return false;
   }
-  const catalog = await database.runTransaction(readCatalog);
+  const catalog = await loadCatalog(context);
   const dueKeys = Object.keys(catalog).filter(conversationKey =>
     isExpired(catalog[conversationKey], serverTimeMs),
   );

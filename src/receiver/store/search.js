@@ -1,7 +1,8 @@
 import { shallow } from 'zustand/vanilla/shallow';
+import { splitIntoChunks } from '../../utils/chunks';
 import { foldSearchText } from '../../utils/searchText';
-import { readCatalog } from './catalog';
-import { findUpperBound, splitIntoChunks } from './collections';
+import { loadCatalog } from './catalog';
+import { findUpperBound } from './collections';
 import { getExpiryPosition } from './expiry';
 import { comparePositions, readRoot } from './indexPages';
 import { listEntries } from './messageIndex';
@@ -10,7 +11,7 @@ import { getIndexRow } from './rowKeys';
 
 export const MAX_SEARCH_RESULT_COUNT = 200;
 
-const ROWS_PER_TRANSACTION = 60;
+const ROWS_PER_TRANSACTION = 40;
 const PROGRESS_STEP_COUNT = 50;
 
 /**
@@ -125,7 +126,7 @@ export function startSearch(context, query, onProgress) {
   }
 
   async function loadCursors() {
-    const catalog = await database.runTransaction(readCatalog);
+    const catalog = await loadCatalog(context);
     const indexRows = Object.keys(catalog).map(getIndexRow);
     const cursors = [];
     for (const chunk of splitIntoChunks(indexRows, ROWS_PER_TRANSACTION)) {

@@ -2,9 +2,9 @@
  * Mark-and-sweep collection of message and page rows that no index refers to.
  * A corrupt index row orphans both kinds, and a kill can orphan pages.
  */
+import { splitIntoChunks } from '../../utils/chunks';
 import { DAY_MS } from '../../utils/durations';
-import { readCatalog } from './catalog';
-import { splitIntoChunks } from './collections';
+import { loadCatalog } from './catalog';
 import { isReference, readPage, readRoot } from './indexPages';
 import {
   MESSAGE_PREFIX,
@@ -97,7 +97,7 @@ export async function sweepOrphanedRows(context, locateMessage, serverTimeMs) {
       row => row.startsWith(MESSAGE_PREFIX) || row.startsWith(PAGE_PREFIX),
     ),
   );
-  const catalog = await runTransaction(readCatalog);
+  const catalog = await loadCatalog(context);
   for (const conversationKey of Object.keys(catalog)) {
     await markIndex(context, getIndexRow(conversationKey), orphanedRows);
   }

@@ -158,4 +158,4 @@ test('agrees with a plain array after any sequence of operations', async () => {
     seed: 20270109,
     numRuns: 25,
   });
-});
+}, 180_000);

@@ -1,4 +1,4 @@
-import { splitIntoChunks } from '../../../src/receiver/store/collections';
+import { splitIntoChunks } from '../../../src/utils/chunks';
 import { createMessage, createRange } from './storeHarness';
 
 export const SMALL_INBOX = {
