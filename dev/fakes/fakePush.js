@@ -9,5 +9,7 @@ export function createFakePush({ token = null } = {}) {
 
     /** Delivers a push. Resolves once the wake path has finished. */
     send: () => wakes.dispatchEvent({ source: 'push' }),
+    /** Like `send`, for a background refresh. */
+    simulateRefresh: () => wakes.dispatchEvent({ source: 'refresh' }),
   };
 }

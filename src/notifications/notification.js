@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import { isolateLeftToRight } from '../i18n/bidi';
 import { formatAddress } from '../utils/address';
+import { getRegionCode } from '../utils/sims';
 
 /** @returns {import('../types/NotificationTypes').AppNotification} `fields` over the defaults. */
 export function buildNotification(runtime, fields) {
@@ -27,12 +28,18 @@ export function isPreviewEnabled(runtime) {
   return runtime.store.getState().settings.isPreviewEnabled;
 }
 
+function getHomeRegionCode(runtime) {
+  const { receiver, sharer } = runtime.store.getState();
+  const phone = receiver?.store.getState().phone ?? sharer?.store.getState();
+  return getRegionCode(phone?.sims ?? [], null);
+}
+
 /** Returns the contact name, or else the address, kept left to right. */
 export function formatParty(runtime, { displayName, address }) {
   if (displayName) {
     return displayName;
   }
   return address
-    ? isolateLeftToRight(formatAddress(address, null))
+    ? isolateLeftToRight(formatAddress(address, getHomeRegionCode(runtime)))
     : runtime.i18n.t('notifications.unknownSender');
 }

@@ -1,4 +1,4 @@
-import Bowser from 'bowser';
+import { parse as parseUserAgent } from 'bowser';
 
 /** Where users know a system by another name than Bowser's. */
 const SYSTEM_NAMES = { macOS: 'Mac', 'Chrome OS': 'Chromebook' };
@@ -21,7 +21,7 @@ export function createDeviceService(appVersion = '') {
     isInstallRequired:
       navigator.standalone === false && navigator.maxTouchPoints > 0,
     getDefaultName: async () =>
-      formatDeviceName(Bowser.parse(navigator.userAgent)),
+      formatDeviceName(parseUserAgent(navigator.userAgent)),
     getBattery: async () => null,
   };
 }

@@ -3,6 +3,8 @@ import { Platform } from 'react-native';
 import { createDispatcher } from '../notifications/dispatcher';
 import { createVisibleKeyHolder } from '../notifications/visibleKeyHolder';
 
+const MAX_POST_DELAY_MS = 2000;
+
 /**
  * On Android the foreground service keeps JavaScript running, so actions work
  * in the background. iOS can suspend the app before it has copied or sent.
@@ -49,7 +51,7 @@ async function prepareTrigger(channel) {
   return { channelId: channel.id };
 }
 
-async function showNotification(notification) {
+async function postNotification(notification) {
   const { tag, title, body, actions, channel, isSilent, isPersistent } =
     notification;
   await Notifications.scheduleNotificationAsync({
@@ -69,9 +71,44 @@ async function showNotification(notification) {
   });
 }
 
-/** Returns null for a notification that `showNotification` didn't post, such as the service's. */
+/** Returns null for a notification that `postNotification` didn't post, such as the service's. */
 function parseNotification({ request }) {
   return JSON.parse(request.content.data?.json ?? 'null');
+}
+
+/** Covers the moment between posting a notification and the system listing it. */
+function createNotificationDisplay() {
+  const lastPosts = new Map();
+
+  function listRecentPosts() {
+    return [...lastPosts.values()]
+      .filter(
+        ({ postedAtMs }) => performance.now() - postedAtMs < MAX_POST_DELAY_MS,
+      )
+      .map(({ notification }) => notification);
+  }
+
+  return {
+    async showNotification(notification) {
+      await postNotification(notification);
+      lastPosts.set(notification.tag, {
+        notification,
+        postedAtMs: performance.now(),
+      });
+    },
+    async dismissNotification(tag) {
+      lastPosts.delete(tag);
+      await Notifications.dismissNotificationAsync(tag);
+    },
+    async listNotifications() {
+      const presented = await Notifications.getPresentedNotificationsAsync();
+      const notifications = [
+        ...presented.map(parseNotification).filter(Boolean),
+        ...listRecentPosts(),
+      ];
+      return [...new Map(notifications.map(item => [item.tag, item])).values()];
+    },
+  };
 }
 
 /** @returns {import('../types/NotificationTypes').NotificationService} */
@@ -117,12 +154,7 @@ export function createNotificationService() {
 
   return {
     ...createVisibleKeyHolder(),
-    showNotification,
-    dismissNotification: Notifications.dismissNotificationAsync,
-    async listNotifications() {
-      const presented = await Notifications.getPresentedNotificationsAsync();
-      return presented.map(parseNotification).filter(Boolean);
-    },
+    ...createNotificationDisplay(),
     onResponse: responses.setHandler,
   };
 }
