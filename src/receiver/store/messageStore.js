@@ -118,7 +118,7 @@ export function createMessageStore({ database, clock, getTimeMs, logger }) {
       runTransaction(transaction =>
         trash.deleteMessage(transaction, messageId),
       ),
-    clearMessages: () => clearStore(database),
+    clearMessages: () => clearStore(context),
     close() {
       unsubscribe();
       scheduler.stopTasks();

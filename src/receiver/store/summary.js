@@ -1,8 +1,16 @@
+import { splitIntoChunks } from '../../utils/chunks';
 import { PURGE_DUE } from './catalog';
 import { isSameJson } from './collections';
-import { STORE_PREFIX, SUMMARY_ROW } from './rowKeys';
+import {
+  CONVERSATION_PREFIX,
+  MESSAGE_PREFIX,
+  STORE_PREFIX,
+  SUMMARY_ROW,
+} from './rowKeys';
 
 export const FIRST_SCREEN_ROW_COUNT = 16;
+
+const CLEAR_BATCH_SIZE = 500;
 
 /**
  * @typedef {object} Summary
@@ -85,10 +93,36 @@ async function markClearPending(transaction) {
   return hasSummary;
 }
 
+/** Stops when another transaction has completed the removal. */
+async function removeRowsInBatches({ database, yieldToUi }, prefix) {
+  const rows = await database.runTransaction(({ listKeys }) =>
+    listKeys(prefix),
+  );
+  for (const batch of splitIntoChunks(rows, CLEAR_BATCH_SIZE)) {
+    const isPending = await database.runTransaction(async transaction => {
+      const summary = await transaction.get(SUMMARY_ROW);
+      if (summary?.isClearPending) {
+        batch.forEach(transaction.remove);
+      }
+      return summary?.isClearPending;
+    });
+    if (!isPending || batch.length < CLEAR_BATCH_SIZE) {
+      return;
+    }
+    await yieldToUi();
+  }
+}
+
 /** Removes every row, even when storage is too full to accept the marker. */
-export async function clearStore(database) {
-  const isMarked = await database
-    .runTransaction(markClearPending)
-    .catch(() => false);
-  await database.runTransaction(isMarked ? loadSummary : removeAllRows);
+export async function clearStore(context) {
+  const { runTransaction } = context.database;
+  const isMarked = await runTransaction(markClearPending).catch(() => false);
+  if (!isMarked) {
+    await runTransaction(removeAllRows);
+    return;
+  }
+  // Conversations are removed first, which empties the Inbox.
+  await removeRowsInBatches(context, CONVERSATION_PREFIX);
+  await removeRowsInBatches(context, MESSAGE_PREFIX);
+  await runTransaction(loadSummary);
 }

@@ -161,13 +161,24 @@ describe('clearMessages', () => {
     ['removes every row of the store', false],
     ['works when storage is full', true],
   ])('%s', async (_, isFull) => {
-    const { store, storage } = await openHarnessWith(createMessages(50));
+    const { store, storage } = await openHarnessWith(createMessages(600));
     await store.deleteMessage(getMessageId(0));
     storage.setFull(isFull);
 
     await store.clearMessages();
 
     expect(await storage.listKeys('')).toEqual(['formatVersion']);
+  });
+
+  test('keeps a message that arrives meanwhile', async () => {
+    const harness = await openHarnessWith(createMessages(600));
+
+    await Promise.all([
+      harness.store.clearMessages(),
+      harness.addMessages([createMessage(600)]),
+    ]);
+
+    expect(listSeqs(await harness.listMessages())).toEqual([600]);
   });
 
   test('commits nothing on an empty store', async () => {
