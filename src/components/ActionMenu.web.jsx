@@ -6,8 +6,8 @@ import {
   View,
 } from 'react-native';
 import { Surface, useTheme } from 'react-native-paper';
+import useHasMouse from '../hooks/useHasMouse';
 import { MIN_TOUCH_SIZE, RADIUS } from '../theme';
-import { isTouchBrowser } from '../utils/browserPointer';
 import { getMenuPosition } from '../utils/menuPosition';
 import MenuItems from './MenuItems';
 import MenuSheet from './MenuSheet';
@@ -16,11 +16,12 @@ import ModalLayer from './ModalLayer';
 /** A menu beside the control that opened it, or a sheet on a touch screen. */
 export default function ActionMenu({ title, actions, onClose }) {
   const { direction } = useTheme();
+  const hasMouse = useHasMouse();
   const windowSize = useWindowDimensions();
   const [anchor] = useState(() =>
     document.activeElement.getBoundingClientRect(),
   );
-  if (isTouchBrowser()) {
+  if (!hasMouse) {
     return <MenuSheet title={title} actions={actions} onClose={onClose} />;
   }
   return (

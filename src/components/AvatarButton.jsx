@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { RADIUS } from '../theme';
@@ -10,8 +11,15 @@ export default function AvatarButton({
   children,
   ...buttonProps
 }) {
+  // Suspended by `ListActivity`, the button would miss the end of a hover.
+  const [mountCount, setMountCount] = useState(0);
+  useEffect(() => () => setMountCount(count => count + 1), []);
   return (
-    <TouchableRipple role="button" {...buttonProps} style={styles.button}>
+    <TouchableRipple
+      key={mountCount}
+      role="button"
+      {...buttonProps}
+      style={styles.button}>
       <View style={[styles.content, contentStyle]}>
         <RecipientAvatar recipient={recipient} />
         <View style={styles.lines}>{children}</View>

@@ -2,7 +2,7 @@ import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import useComposerInputStyle from '../hooks/useComposerInputStyle';
-import { isTouchBrowser } from '../utils/browserPointer';
+import useHasMouse from '../hooks/useHasMouse';
 
 /** Safari ends a composition before its Enter, and then reports only this code. */
 const IME_KEY_CODE = 229;
@@ -34,13 +34,14 @@ export default function ComposerInput({
   ...inputProps
 }) {
   const { direction } = useTheme();
+  const hasMouse = useHasMouse();
   const style = useComposerInputStyle(maxLineCount);
   const textareaRef = useRef(null);
   useImperativeHandle(ref, () => textareaRef.current, []);
   useLayoutEffect(() => fitHeightToText(textareaRef.current));
 
   function handleKeyPress(event) {
-    if (isSendKey(event.nativeEvent) && !isTouchBrowser()) {
+    if (isSendKey(event.nativeEvent) && hasMouse) {
       event.preventDefault();
       onSubmit();
     }
@@ -54,7 +55,7 @@ export default function ComposerInput({
       rows={1}
       dir={value === '' ? direction : 'auto'}
       autoComplete="off"
-      autoFocus={prefersFocus && !isTouchBrowser()}
+      autoFocus={prefersFocus && hasMouse}
       value={value}
       onKeyPress={handleKeyPress}
       style={[style, styles.input]}

@@ -1,12 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import useOpenFromInbox from '../hooks/useOpenFromInbox';
 import useReceiver from '../hooks/useReceiver';
-import useServices from '../hooks/useServices';
+import useRowMenu from '../hooks/useRowMenu';
 import ConversationMenu from './ConversationMenu';
 import ConversationRow from './ConversationRow';
+import ListCell from './ListCell';
 
 /** FlashList would keep the old first row in view and hide a new one above it. */
 const NO_POSITION_ANCHOR = { disabled: true };
@@ -28,23 +29,12 @@ export default function ConversationList({
 }) {
   const { t } = useTranslation();
   const { getConversationKey } = useReceiver().messages;
-  const { haptics } = useServices();
   const openFromInbox = useOpenFromInbox();
-  const [menuId, setMenuId] = useState(null);
-  const menuConversation =
-    menuId !== null && conversations.find(({ id }) => id === menuId);
+  const { menuItem, openMenu, closeMenu } = useRowMenu(conversations);
 
   const handleOpen = useCallback(
     conversationId => onOpen(getConversationKey(conversationId)),
     [onOpen, getConversationKey],
-  );
-
-  const handleOpenMenu = useCallback(
-    conversationId => {
-      haptics.playSelection();
-      setMenuId(conversationId);
-    },
-    [haptics],
   );
 
   const renderRow = useCallback(
@@ -56,14 +46,14 @@ export default function ConversationList({
           getConversationKey(item.id) === selectedKey
         }
         onOpen={handleOpen}
-        onOpenMenu={handleOpenMenu}
+        onOpenMenu={openMenu}
       />
     ),
-    [selectedKey, getConversationKey, handleOpen, handleOpenMenu],
+    [selectedKey, getConversationKey, handleOpen, openMenu],
   );
 
   function closeIfSelected() {
-    if (getConversationKey(menuId) === selectedKey) {
+    if (getConversationKey(menuItem.id) === selectedKey) {
       openFromInbox('Inbox');
     }
   }
@@ -75,17 +65,18 @@ export default function ConversationList({
         aria-label={t('inbox.listLabel')}
         data={conversations}
         keyExtractor={getConversationId}
+        CellRendererComponent={ListCell}
         renderItem={renderRow}
         ListHeaderComponent={header}
         maintainVisibleContentPosition={NO_POSITION_ANCHOR}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      {menuConversation && (
+      {menuItem && (
         <ConversationMenu
-          conversation={menuConversation}
+          conversation={menuItem}
           onLeave={closeIfSelected}
-          onClose={() => setMenuId(null)}
+          onClose={closeMenu}
         />
       )}
     </>

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import useUnloadPrompt from '../hooks/useUnloadPrompt';
 import ConfirmDialog from './ConfirmDialog';
 
 /** Asks before the user leaves a screen while `hasText` is true. */
@@ -9,6 +10,7 @@ export default function DiscardPrompt({ hasText }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
   usePreventRemove(hasText, ({ data }) => setBlockedAction(data.action));
+  useUnloadPrompt(hasText);
   return (
     <ConfirmDialog
       isOpen={blockedAction !== null}

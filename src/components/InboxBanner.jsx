@@ -51,8 +51,8 @@ export default function InboxBanner({ canPrompt }) {
       <NoticeBanner
         icon="bell-outline"
         tone="info"
-        text={t('inbox.notificationPrompt.reason')}
-        actionLabel={t('inbox.notificationPrompt.action')}
+        text={t('inbox.notificationPrompt.bannerText')}
+        actionLabel={t('inbox.notificationPrompt.bannerAction')}
         onAction={prompt.requestPermission}
         onDismiss={prompt.dismissPrompt}
         style={styles.banner}

@@ -21,13 +21,15 @@ export default function MessageBody({ message, color, onOpenMenu }) {
   const isBlank = message.body.trim() === '';
   const body = isBlank ? t('message.emptyBody') : message.body;
   const direction = getTextDirection(body);
+  const authorLabel = t(`message.direction.${message.direction}`);
   const parts = useMemo(() => splitByRanges(body, findWebLinks(body)), [body]);
 
   return (
-    <DirectionView direction={direction}>
+    <DirectionView role="group" aria-label={authorLabel} direction={direction}>
       <Text
         variant="bodyLarge"
         selectable={isBrowser}
+        accessibilityHint={authorLabel}
         accessibilityActions={[
           { name: 'longpress', label: t('message.options') },
         ]}

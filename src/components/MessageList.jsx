@@ -1,20 +1,20 @@
 import { FlashList } from '@shopify/flash-list';
-import {
-  memo,
-  useCallback,
-  useImperativeHandle,
-  useMemo,
-  useState,
-} from 'react';
+import { memo, useCallback, useImperativeHandle, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useAction from '../hooks/useAction';
-import useServices from '../hooks/useServices';
-import useThreadScroll, { FOLLOW_THRESHOLD } from '../hooks/useThreadScroll';
+import useDebouncedValue from '../hooks/useDebouncedValue';
+import useRowMenu from '../hooks/useRowMenu';
+import useThreadScroll from '../hooks/useThreadScroll';
 import { buildThreadRows } from '../utils/threadRows';
 import JumpButton from './JumpButton';
+import ListCell from './ListCell';
 import MessageMenu from './MessageMenu';
 import MessageRow from './MessageRow';
+
+/** Outlasts the first layout, during which the list is not yet in position. */
+const JUMP_BUTTON_DELAY_MS = 200;
+const BOTTOM_ANCHOR = { startRenderingFromBottom: true };
 
 function getRowKey(row) {
   return row.message.id;
@@ -47,27 +47,25 @@ function MessageList({
   onRetry,
 }) {
   const { t } = useTranslation();
-  const { haptics } = useServices();
   const runAction = useAction();
-  const { listRef, listKey, leftEndAt, handleScroll, jumpToNewest } =
-    useThreadScroll(thread);
-  const [menuId, setMenuId] = useState(null);
-  const menuMessage = menuId && messages.find(({ id }) => id === menuId);
-  const initialMessageId =
-    listKey === 0 ? (highlightedMessageId ?? firstUnreadMessageId) : null;
+  const initialMessageId = highlightedMessageId ?? firstUnreadMessageId;
+  const { listKey, listProps, leftEndAt, jumpToNewest } = useThreadScroll(
+    thread,
+    {
+      startsAtEnd: initialMessageId === null,
+      lastMessageId: messages.at(-1)?.id,
+    },
+  );
+  const isAwayFromEnd = useDebouncedValue(
+    hasNewer || leftEndAt !== null,
+    JUMP_BUTTON_DELAY_MS,
+  );
+  const { menuItem, openMenu, closeMenu } = useRowMenu(messages);
   const rows = useMemo(
     () => buildThreadRows(messages, firstUnreadMessageId),
     [messages, firstUnreadMessageId],
   );
-  useImperativeHandle(ref, () => ({ jumpToNewest }), [jumpToNewest]);
-
-  const handleOpenMenu = useCallback(
-    messageId => {
-      haptics.playSelection();
-      setMenuId(messageId);
-    },
-    [haptics],
-  );
+  useImperativeHandle(ref, () => ({ jumpToNewest }));
 
   // Spreading the row lets `memo` skip the rows whose values are unchanged.
   const renderRow = useCallback(
@@ -75,45 +73,45 @@ function MessageList({
       <MessageRow
         {...item}
         isHighlighted={item.message.id === highlightedMessageId}
-        onOpenMenu={handleOpenMenu}
+        onOpenMenu={openMenu}
         onRetry={onRetry}
       />
     ),
-    [highlightedMessageId, handleOpenMenu, onRetry],
+    [highlightedMessageId, openMenu, onRetry],
   );
 
   return (
     <View style={styles.container}>
       <FlashList
         key={listKey}
-        ref={listRef}
+        {...listProps}
         role="group"
         aria-label={t('conversation.listLabel')}
         data={rows}
         keyExtractor={getRowKey}
+        CellRendererComponent={ListCell}
         getItemType={getRowType}
         renderItem={renderRow}
-        initialScrollIndex={getInitialIndex(messages, initialMessageId)}
-        maintainVisibleContentPosition={{
-          startRenderingFromBottom: true,
-          animateAutoScrollToBottom: false,
-          autoscrollToBottomThreshold: hasNewer ? undefined : FOLLOW_THRESHOLD,
-        }}
+        initialScrollIndex={
+          listKey === 0
+            ? getInitialIndex(messages, initialMessageId)
+            : undefined
+        }
+        maintainVisibleContentPosition={BOTTOM_ANCHOR}
         onStartReached={() => runAction(thread.loadOlder)}
         onStartReachedThreshold={1}
         onEndReached={hasNewer ? () => runAction(thread.loadNewer) : undefined}
         onEndReachedThreshold={1}
-        onScroll={handleScroll}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       />
-      {(hasNewer || leftEndAt !== null) && (
+      {isAwayFromEnd && (
         <JumpButton
           newCount={countInboundAfter(messages, leftEndAt ?? Infinity)}
           onPress={jumpToNewest}
         />
       )}
-      <MessageMenu message={menuMessage} onClose={() => setMenuId(null)} />
+      <MessageMenu message={menuItem} onClose={closeMenu} />
     </View>
   );
 }

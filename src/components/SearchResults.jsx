@@ -11,6 +11,7 @@ import { matchesConversation } from '../utils/recipientSuggestions';
 import { buildSearchRows } from '../utils/searchRows';
 import EmptyState from './EmptyState';
 import ListActivity from './ListActivity';
+import ListCell from './ListCell';
 import SearchResultRow from './SearchResultRow';
 import SecondaryText from './SecondaryText';
 
@@ -66,6 +67,7 @@ function SearchResults({ query }) {
         aria-label={t('search.resultsLabel')}
         data={rows}
         keyExtractor={row => row.key}
+        CellRendererComponent={ListCell}
         getItemType={row => row.type}
         renderItem={({ item }) => (
           <SearchResultRow row={item} query={query} onOpen={openResult} />

@@ -3,6 +3,11 @@ import { StyleSheet } from 'react-native';
 import { TouchableRipple, useTheme } from 'react-native-paper';
 import AppIcon from './AppIcon';
 
+/** A browser would move the focus to the button and close the keyboard. */
+function keepFocus(event) {
+  event.preventDefault();
+}
+
 export default function SendButton({ isEnabled, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -14,6 +19,7 @@ export default function SendButton({ isEnabled, onPress }) {
       aria-label={t('composer.send')}
       disabled={!isEnabled}
       onPress={onPress}
+      onMouseDown={keepFocus}
       style={[styles.button, { backgroundColor }]}>
       <AppIcon
         name="send"

@@ -1,12 +1,18 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { RADIUS } from '../theme';
 import ActionMenu from './ActionMenu';
 import TonalChip from './TonalChip';
 
+/** In a narrower window, scaled by font size, the chip shows only the slot. */
+const MIN_FULL_LABEL_WIDTH = 340;
+
 /** The composer's SIM chip and the menu that it opens. */
 function SimPicker({ sims, simSlot, onChoose }) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < MIN_FULL_LABEL_WIDTH;
   const [isOpen, setIsOpen] = useState(false);
   const actions = sims.map(({ slotIndex, carrierLabel }) => ({
     icon: 'sim-outline',
@@ -19,7 +25,7 @@ function SimPicker({ sims, simSlot, onChoose }) {
     <>
       <TonalChip
         icon="sim-outline"
-        label={t('simPhone.simName', { slot: simSlot })}
+        label={isCompact ? simSlot : t('simPhone.simName', { slot: simSlot })}
         accessibilityLabel={t('composer.changeSim', { slot: simSlot })}
         borderRadius={RADIUS.bubble}
         onPress={() => setIsOpen(true)}

@@ -1,46 +1,82 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { createPosition, updatePosition } from '../utils/threadPosition';
 import useAction from './useAction';
 
-/** The list follows new messages within this fraction of its height from the end. */
-export const FOLLOW_THRESHOLD = 0.25;
-
-function isNearEnd({ contentOffset, contentSize, layoutMeasurement }) {
-  const distance =
-    contentSize.height - layoutMeasurement.height - contentOffset.y;
-  return distance <= layoutMeasurement.height * FOLLOW_THRESHOLD;
-}
-
 /**
- * Tracks whether a thread's list has left its end, and takes it back there.
- * The list must use `listKey` as its key.
+ * Keeps a thread's list at its end through new messages and a rising keyboard,
+ * unless the user has scrolled away. The list takes `listProps`, and `listKey`
+ * as its key. `leftEndAt` is the time of the newest message when the list left
+ * its end, or null while it is there.
  *
  * @param {import('../types/MessageStoreTypes').Thread} thread
  */
-export default function useThreadScroll(thread) {
+export default function useThreadScroll(
+  thread,
+  { startsAtEnd, lastMessageId },
+) {
   const runAction = useAction();
   const listRef = useRef(null);
+  const positionRef = useRef(createPosition({ isPinned: startsAtEnd }));
   const [listKey, setListKey] = useState(0);
-  // The time of the newest message when the list left its end; null at the end.
   const [leftEndAt, setLeftEndAt] = useState(null);
 
-  const handleScroll = useCallback(
-    ({ nativeEvent }) => {
-      const newestAt = thread.store.getState().conversation?.lastMessageAt;
-      const isAtEnd = isNearEnd(nativeEvent);
-      setLeftEndAt(previous => (isAtEnd ? null : (previous ?? newestAt)));
-    },
-    [thread],
-  );
+  const pinToEnd = useCallback(() => {
+    positionRef.current = { ...positionRef.current, isPinned: true };
+    listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }, []);
 
-  const jumpToNewest = useCallback(async () => {
-    if (!thread.store.getState().hasNewer) {
-      listRef.current?.scrollToEnd({ animated: false });
-    } else if (await runAction(thread.loadNewest)) {
-      // The new window shares no row with the old one, so the list restarts.
-      setListKey(previous => previous + 1);
-      setLeftEndAt(null);
+  useLayoutEffect(() => {
+    if (positionRef.current.isFollowing) {
+      pinToEnd();
     }
-  }, [thread, runAction]);
+  }, [lastMessageId, pinToEnd]);
 
-  return { listRef, listKey, leftEndAt, handleScroll, jumpToNewest };
+  function recordMeasurements(measurements) {
+    const { conversation, hasNewer } = thread.store.getState();
+    const position = updatePosition(
+      positionRef.current,
+      measurements,
+      hasNewer,
+    );
+    positionRef.current = position;
+    setLeftEndAt(previous =>
+      position.isFollowing ? null : (previous ?? conversation?.lastMessageAt),
+    );
+  }
+
+  const listProps = {
+    ref: listRef,
+    onScroll({ nativeEvent }) {
+      recordMeasurements({
+        offset: nativeEvent.contentOffset.y,
+        contentHeight: nativeEvent.contentSize.height,
+        viewportHeight: nativeEvent.layoutMeasurement.height,
+      });
+    },
+    onContentSizeChange(_width, contentHeight) {
+      if (positionRef.current.isPinned) {
+        pinToEnd();
+      }
+      recordMeasurements({ contentHeight });
+    },
+    onLayout({ nativeEvent }) {
+      if (positionRef.current.isFollowing) {
+        pinToEnd();
+      }
+      recordMeasurements({ viewportHeight: nativeEvent.layout.height });
+    },
+  };
+
+  async function jumpToNewest() {
+    if (!thread.store.getState().hasNewer) {
+      pinToEnd();
+    } else if (await runAction(thread.loadNewest)) {
+      // The new window has other rows, so the list restarts at its end.
+      positionRef.current = createPosition({ isPinned: true });
+      setListKey(previous => previous + 1);
+    }
+    setLeftEndAt(null);
+  }
+
+  return { listKey, listProps, leftEndAt, jumpToNewest };
 }

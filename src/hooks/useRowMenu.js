@@ -1,0 +1,21 @@
+import { useCallback, useState } from 'react';
+import useServices from './useServices';
+
+/** Tracks which of `items` has its menu open. `openMenu` takes the item's id. */
+export default function useRowMenu(items) {
+  const { haptics } = useServices();
+  const [menuId, setMenuId] = useState(null);
+  const openMenu = useCallback(
+    id => {
+      haptics.playSelection();
+      setMenuId(id);
+    },
+    [haptics],
+  );
+  return {
+    menuItem:
+      menuId === null ? undefined : items.find(({ id }) => id === menuId),
+    openMenu,
+    closeMenu: () => setMenuId(null),
+  };
+}
