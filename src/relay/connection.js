@@ -5,12 +5,14 @@ import { AppError, getErrorCode } from '../utils/AppError';
 /**
  * Signs in with backoff, and keeps Firestore's streams alive on a phone.
  *
- * @param {import('../types/ServiceTypes').Services} services
- * @param {import('../utils/scope').Scope} scope
+ * @param {Pick<import('../types/RuntimeTypes').Core, 'scope' | 'serverClock' | 'services'>} core
  * @param {(isOffline: boolean) => void} onOfflineChange
  */
-export function startConnection(services, scope, onOfflineChange) {
-  const { device, network, visibility } = services;
+export function startConnection(
+  { scope, serverClock, services },
+  onOfflineChange,
+) {
+  const { device, foregroundService, network, visibility } = services;
   let client = null;
   let pendingSignIn = null;
   let isSignInFailing = false;
@@ -54,14 +56,22 @@ export function startConnection(services, scope, onOfflineChange) {
   scope.addCleanup(network.onChange(reportStatus));
   reportStatus();
 
+  const resetTask = scope.createTask('reset_connection', async () => {
+    await client?.resetConnection();
+  });
+  const resetIfTrue = isTrue => isTrue && resetTask.requestRun();
   // In a browser, Firestore follows network and visibility events by itself.
   if (device.platform !== 'web') {
-    const resetTask = scope.createTask('reset_connection', async () => {
-      await client?.resetConnection();
-    });
-    const resetIfTrue = isTrue => isTrue && resetTask.requestRun();
     scope.addCleanup(network.onChange(resetIfTrue));
     scope.addCleanup(visibility.onChange(resetIfTrue));
+  }
+  if (foregroundService) {
+    // Sleep desynchronises the clock, and can end the streams without an error.
+    scope.addCleanup(
+      foregroundService.onAlarm(() =>
+        resetIfTrue(!serverClock.isSynchronized()),
+      ),
+    );
   }
 
   return { signIn };

@@ -3,14 +3,11 @@ import { createLinkContext } from './linkContext';
 import { keepListening } from './listener';
 import { createOutbox } from './outbox';
 import {
-  createPresenceTask,
+  createPresenceWriter,
   PEER_PRESENCE_RECORD,
   watchPeerPresence,
 } from './presence';
 import { createUploader } from './uploader';
-
-/** Changes within this time share one presence write. */
-const PRESENCE_DEBOUNCE_MS = 500;
 
 /** @typedef {ReturnType<typeof createLinkSession>} LinkSession */
 
@@ -27,9 +24,8 @@ export function createLinkSession(core, link, handlers) {
   const { scope, linkStorage, getClient } = context;
   const outbox = createOutbox(context);
   const { uploadTask, reconcileTask } = createUploader(context, outbox);
-  const presenceTask = createPresenceTask(context);
-  const schedulePresence = () => presenceTask.scheduleRun(PRESENCE_DEBOUNCE_MS);
-  const reader = createEnvelopeReader(context, schedulePresence);
+  const presence = createPresenceWriter(context);
+  const reader = createEnvelopeReader(context, presence.schedulePresence);
   let isConnected = false;
 
   function onPeerPresence(listener) {
@@ -46,7 +42,7 @@ export function createLinkSession(core, link, handlers) {
     if (!isConnected) {
       isConnected = true;
       // The peer answers presence by uploading again what the relay has purged.
-      presenceTask.requestRun();
+      presence.publishHeartbeat();
       reconcileTask.requestRun();
     }
   }
@@ -75,7 +71,7 @@ export function createLinkSession(core, link, handlers) {
     scope.addCleanup(
       core.settings.subscribe((settings, previous) => {
         if (settings.deviceName !== previous.deviceName) {
-          schedulePresence();
+          presence.schedulePresence();
         }
       }),
     );
@@ -84,6 +80,7 @@ export function createLinkSession(core, link, handlers) {
 
   return {
     ...context,
+    ...presence,
     startListening,
     /** Returns true from the envelope listener's first server snapshot until it loses the server. */
     isConnected: () => isConnected,
@@ -95,8 +92,6 @@ export function createLinkSession(core, link, handlers) {
     cancelEnvelopes: outbox.removeEntries,
     removeExpiredEnvelopes: outbox.removeExpired,
     waitForUploads: uploadTask.waitUntilIdle,
-    publishPresence: presenceTask.requestRun,
-    schedulePresence,
     onPeerPresence,
     /** Stores and acknowledges what is waiting, without relying on the listeners. */
     async fetchWaitingEnvelopes() {
@@ -109,8 +104,8 @@ export function createLinkSession(core, link, handlers) {
         await client.fetchEnvelopes(link.channelId, reader.types),
       );
       await reader.waitUntilIdle();
-      presenceTask.requestRun();
-      await presenceTask.waitUntilIdle();
+      presence.publishPresence();
+      await presence.waitForPresence();
     },
   };
 }

@@ -1,5 +1,5 @@
 import { openPresence, PEER_ROLES, sealPresence } from '../protocol/envelope';
-import { SECOND_MS } from '../utils/durations';
+import { HOUR_MS, SECOND_MS } from '../utils/durations';
 import { keepListening } from './listener';
 
 export const PEER_PRESENCE_RECORD = 'peerPresence';
@@ -7,13 +7,19 @@ export const PEER_PRESENCE_RECORD = 'peerPresence';
 /** A write doubles as a time measurement when the last one is older than this. */
 const MEASUREMENT_INTERVAL_MS = 30 * SECOND_MS;
 
+const HEARTBEAT_INTERVAL_MS = HOUR_MS;
+
+/** Changes within this time share one write. */
+const DEBOUNCE_MS = 500;
+
 /**
- * Returns the task that publishes this device's presence.
+ * Publishes this device's presence.
  *
  * @param {import('./linkContext').LinkContext} context
  */
-export function createPresenceTask(context) {
+export function createPresenceWriter(context) {
   const { link, linkStorage, serverClock, services } = context;
+  let lastWriteAt = -Infinity;
 
   async function sealNextPresence(transaction) {
     const state = await linkStorage.updateDeliveryState(
@@ -33,7 +39,8 @@ export function createPresenceTask(context) {
     });
   }
 
-  return context.scope.createTask('publish_presence', async () => {
+  const task = context.scope.createTask('publish_presence', async () => {
+    lastWriteAt = services.clock.getTimeMs();
     const client = await context.getClient();
     const presence = await context.runTransaction(sealNextPresence);
     const writePresence = () =>
@@ -46,6 +53,20 @@ export function createPresenceTask(context) {
       await serverClock.measureOffset(writePresence, readTimestamp);
     }
   });
+
+  return {
+    publishPresence: task.requestRun,
+    schedulePresence: () => task.scheduleRun(DEBOUNCE_MS),
+    /** Publishes unless this process has done so within the last hour. */
+    publishHeartbeat() {
+      // The absolute value also catches a clock that was set back.
+      const ageMs = Math.abs(services.clock.getTimeMs() - lastWriteAt);
+      if (ageMs >= HEARTBEAT_INTERVAL_MS) {
+        task.requestRun();
+      }
+    },
+    waitForPresence: task.waitUntilIdle,
+  };
 }
 
 /**

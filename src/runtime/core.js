@@ -19,8 +19,9 @@ export async function openCore({ services, store }, scope) {
     clock: services.clock,
     database,
   });
-  const connection = startConnection(services, scope, isOffline =>
-    store.setState({ isOffline }),
+  const connection = startConnection(
+    { scope, serverClock, services },
+    isOffline => store.setState({ isOffline }),
   );
   const unlinkOutbox = await startUnlinkOutbox(
     { scope, database, connection },

@@ -1,8 +1,7 @@
-import { HOUR_MS, MINUTE_MS } from '../utils/durations';
+import { MINUTE_MS } from '../utils/durations';
 import { isBatteryLow } from './phoneStatus';
 
 const CHECK_INTERVAL_MS = MINUTE_MS;
-const HEARTBEAT_INTERVAL_MS = HOUR_MS;
 
 /**
  * Catches up on whatever no event announces: settings, missed queue events and
@@ -15,23 +14,12 @@ export function startMaintenance(
   { scope, services },
   { drainTask, links, refreshPhoneStatus, store },
 ) {
-  const { clock, foregroundService, sms, visibility } = services;
-  let lastHeartbeatAt = clock.getTimeMs();
-
-  function sendHeartbeat() {
-    lastHeartbeatAt = clock.getTimeMs();
-    links.listSessions().forEach(session => session.publishPresence());
-  }
+  const { foregroundService, sms, visibility } = services;
 
   const task = scope.createTask('maintain_sharer', async () => {
     drainTask.requestRun();
     await refreshPhoneStatus();
-    // The absolute value also catches a clock that was set back.
-    if (
-      Math.abs(clock.getTimeMs() - lastHeartbeatAt) >= HEARTBEAT_INTERVAL_MS
-    ) {
-      sendHeartbeat();
-    }
+    links.listSessions().forEach(session => session.publishHeartbeat());
   });
 
   scope.startInterval(task.requestRun, CHECK_INTERVAL_MS);
@@ -41,7 +29,7 @@ export function startMaintenance(
   scope.addCleanup(
     store.subscribe((state, previous) => {
       if (isBatteryLow(state.battery) !== isBatteryLow(previous.battery)) {
-        sendHeartbeat();
+        links.listSessions().forEach(session => session.publishPresence());
       }
     }),
   );
