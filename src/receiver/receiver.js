@@ -46,10 +46,9 @@ export async function loadReceiver(core) {
     return session;
   }
 
-  async function exchangeAndPurge() {
+  async function exchangeEnvelopes() {
     await linkManager.getSession()?.exchangeWaitingEnvelopes();
     await linkManager.waitForLinkChanges();
-    await purge.waitUntilIdle();
   }
 
   function syncMessages() {
@@ -64,7 +63,7 @@ export async function loadReceiver(core) {
           ),
         SYNC_TIMEOUT_MS,
       );
-      exchangeAndPurge().then(resolve, reject).finally(cancelTimeout);
+      exchangeEnvelopes().then(resolve, reject).finally(cancelTimeout);
     });
   }
 
@@ -81,6 +80,7 @@ export async function loadReceiver(core) {
     listContacts: async () => linkManager.getSession()?.listContacts() ?? [],
     testConnection: async () => requireSession().testConnection(),
     syncMessages,
+    waitForPurge: purge.waitUntilIdle,
     setPushToken(token) {
       pushToken = token;
       linkManager.getSession()?.uploadPushToken();

@@ -15,8 +15,9 @@
  * @property {(conversationId: string) => Promise<void>} markRead Also clears the badge on other receivers.
  * @property {() => Promise<import('./ModelTypes').Contact[]>} listContacts The SIM phone's contacts, if it shares them.
  * @property {() => Promise<number | null>} testConnection The round trip in milliseconds, or null after 10 seconds.
- * @property {() => Promise<void>} syncMessages Stores and acknowledges every waiting envelope, and
- *   runs the purge if it is due. Rejects when the relay does not answer within 20 seconds.
+ * @property {() => Promise<void>} syncMessages Stores and acknowledges every waiting envelope.
+ *   Rejects when the relay does not answer within 20 seconds.
+ * @property {() => Promise<void>} waitForPurge A sync starts the purge when it is due.
  * @property {(token: string | null) => void} setPushToken Keeps the relay's copy up to date for the current link.
  * @property {(listener: (messages: Message[]) => void) => () => void} onMessagesReceived
  *   Fires once for inbound messages, in the context that stored them.
