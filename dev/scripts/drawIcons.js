@@ -1,7 +1,8 @@
 // Renders every icon of the phone and web apps from one SVG mark.
 const path = require('node:path');
 const { chromium } = require('@playwright/test');
-const { primaryColor } = require('../app.base.config');
+const { primaryColor } = require('../../app.base.config');
+const { getLaunchOptions } = require('../../test/browser/support/chromium');
 
 /** A ferry whose cabin is a speech bubble, centred in a square of 100 units. */
 const MARK = `
@@ -50,15 +51,13 @@ function createSvg(background, markScale) {
 }
 
 async function drawIcons() {
-  const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH,
-  });
+  const browser = await chromium.launch(getLaunchOptions());
   const page = await browser.newPage();
   for (const [outputFile, size, background, markScale] of ICONS) {
     await page.setViewportSize({ width: size, height: size });
     await page.setContent(createSvg(background, markScale));
     await page.screenshot({
-      path: path.join(__dirname, '..', outputFile),
+      path: path.join(__dirname, '../..', outputFile),
       omitBackground: true,
     });
   }
