@@ -1,5 +1,5 @@
 import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import useComposerInputStyle from '../hooks/useComposerInputStyle';
 import useHasMouse from '../hooks/useHasMouse';
@@ -15,10 +15,14 @@ function isSendKey({ key, keyCode, shiftKey, isComposing }) {
 
 /** A `textarea` neither grows nor shrinks by itself. */
 function fitHeightToText(textarea) {
+  const { parentElement } = textarea;
+  // If the parent collapsed while measuring, the list above it would scroll.
+  parentElement.style.minHeight = `${parentElement.offsetHeight}px`;
   textarea.style.height = 'auto';
   if (textarea.value !== '') {
     textarea.style.height = `${textarea.scrollHeight}px`;
   }
+  parentElement.style.minHeight = '';
 }
 
 /**
@@ -34,11 +38,12 @@ export default function ComposerInput({
   ...inputProps
 }) {
   const { direction } = useTheme();
+  const { width } = useWindowDimensions();
   const hasMouse = useHasMouse();
   const style = useComposerInputStyle(maxLineCount);
   const textareaRef = useRef(null);
   useImperativeHandle(ref, () => textareaRef.current, []);
-  useLayoutEffect(() => fitHeightToText(textareaRef.current));
+  useLayoutEffect(() => fitHeightToText(textareaRef.current), [value, width]);
 
   function handleKeyPress(event) {
     if (isSendKey(event.nativeEvent) && hasMouse) {

@@ -26,6 +26,7 @@ export default function ConversationList({
   selectedKey,
   header,
   onOpen,
+  ...listProps
 }) {
   const { t } = useTranslation();
   const { getConversationKey } = useReceiver().messages;
@@ -61,6 +62,7 @@ export default function ConversationList({
   return (
     <>
       <FlashList
+        {...listProps}
         role="group"
         aria-label={t('inbox.listLabel')}
         data={conversations}

@@ -1,4 +1,4 @@
-import { useCallback, useRef } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import useAction from '../hooks/useAction';
 import useDraftSaver from '../hooks/useDraftSaver';
 import useMarkRead from '../hooks/useMarkRead';
@@ -27,10 +27,12 @@ export default function ConversationThread({
   const saveDraft = useDraftSaver(conversationId);
   const listRef = useRef(null);
   const composerRef = useRef(null);
+  const [hasReplied, setHasReplied] = useState(false);
   useMarkRead(conversation);
 
   async function sendReply({ body, simSlot }) {
     await receiver.sendReply({ conversationId, address, body, simSlot });
+    setHasReplied(true);
     listRef.current?.jumpToNewest();
   }
 
@@ -56,7 +58,7 @@ export default function ConversationThread({
           thread={thread}
           messages={messages}
           hasNewer={hasNewer}
-          firstUnreadMessageId={firstUnreadMessageId}
+          firstUnreadMessageId={hasReplied ? null : firstUnreadMessageId}
           highlightedMessageId={highlightedMessageId}
           onRetry={retryReply}
         />

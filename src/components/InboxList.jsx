@@ -1,10 +1,12 @@
 import { useCallback } from 'react';
+import useArrivalsAbove from '../hooks/useArrivalsAbove';
 import useConversations from '../hooks/useConversations';
 import useOpenFromInbox from '../hooks/useOpenFromInbox';
 import ArchiveLink from './ArchiveLink';
 import ConversationList from './ConversationList';
 import EmptyInbox from './EmptyInbox';
 import InboxBanner from './InboxBanner';
+import JumpButton from './JumpButton';
 import ListSpinner from './ListSpinner';
 
 /** One element for all renders, so that a new message does not re-render it. */
@@ -18,6 +20,8 @@ const LIST_HEADER = (
 export default function InboxList({ selectedKey }) {
   const openFromInbox = useOpenFromInbox();
   const { conversations, isComplete } = useConversations({ isArchived: false });
+  const { arrivalCount, scrollToTop, listProps } =
+    useArrivalsAbove(selectedKey);
   const handleOpen = useCallback(
     conversationKey => openFromInbox('Conversation', { conversationKey }),
     [openFromInbox],
@@ -27,11 +31,21 @@ export default function InboxList({ selectedKey }) {
     return isComplete ? <EmptyInbox /> : <ListSpinner />;
   }
   return (
-    <ConversationList
-      conversations={conversations}
-      selectedKey={selectedKey}
-      header={LIST_HEADER}
-      onOpen={handleOpen}
-    />
+    <>
+      <ConversationList
+        {...listProps}
+        conversations={conversations}
+        selectedKey={selectedKey}
+        header={LIST_HEADER}
+        onOpen={handleOpen}
+      />
+      {arrivalCount > 0 && (
+        <JumpButton
+          direction="up"
+          newCount={arrivalCount}
+          onPress={scrollToTop}
+        />
+      )}
+    </>
   );
 }

@@ -5,21 +5,22 @@ import { MIN_TOUCH_SIZE } from '../theme';
 import AppButton from './AppButton';
 import AppIconButton from './AppIconButton';
 
-/** Floats over a thread that is scrolled away from its newest message. */
-export default function JumpButton({ newCount, onPress }) {
+/** Floats over a list whose newest message is out of view, "up" or "down". */
+export default function JumpButton({ direction, newCount, onPress }) {
   const { t } = useTranslation();
+  const icon = direction === 'up' ? 'arrow-up' : 'arrow-down';
   return (
-    <Surface elevation={3} style={styles.surface}>
+    <Surface elevation={3} style={[styles.surface, styles[direction]]}>
       {newCount > 0 ? (
         <AppButton
           mode="tonal"
-          icon="arrow-down"
+          icon={icon}
           label={t('conversation.newTexts', { count: newCount })}
           onPress={onPress}
         />
       ) : (
         <AppIconButton
-          icon="arrow-down"
+          icon={icon}
           label={t('conversation.jumpToNewest')}
           onPress={onPress}
         />
@@ -31,8 +32,9 @@ export default function JumpButton({ newCount, onPress }) {
 const styles = StyleSheet.create({
   surface: {
     position: 'absolute',
-    bottom: 12,
     alignSelf: 'center',
     borderRadius: MIN_TOUCH_SIZE / 2,
   },
+  up: { top: 8 },
+  down: { bottom: 12 },
 });

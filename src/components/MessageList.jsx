@@ -107,6 +107,7 @@ function MessageList({
       />
       {isAwayFromEnd && (
         <JumpButton
+          direction="down"
           newCount={countInboundAfter(messages, leftEndAt ?? Infinity)}
           onPress={jumpToNewest}
         />
