@@ -1,10 +1,7 @@
 import { createInstance } from 'i18next';
 import resourcesToBackend from 'i18next-resources-to-backend';
 import { DEFAULT_LANGUAGE_CODE } from './languages';
-import messaging from './locales/en.messaging.json';
-import notifications from './locales/en.notifications.json';
-import service from './locales/en.service.json';
-import shell from './locales/en.shell.json';
+import englishTranslation from './locales/en.json';
 
 /** Each `import()` becomes a separate chunk of the web bundle. */
 const TRANSLATION_LOADERS = {
@@ -31,11 +28,7 @@ export function createI18n() {
     fallbackLng: DEFAULT_LANGUAGE_CODE,
     initAsync: false,
     partialBundledLanguages: true,
-    resources: {
-      en: {
-        translation: { ...shell, ...messaging, ...notifications, ...service },
-      },
-    },
+    resources: { en: { translation: englishTranslation } },
     // Strings are rendered as text and never as HTML.
     interpolation: { escapeValue: false },
   });
