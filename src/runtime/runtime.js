@@ -33,6 +33,7 @@ export function createRuntime(services) {
   let firstStartAttempt = null;
   let core = null;
   let roleScope = null;
+  let languageChange = null;
 
   async function applySettings(settings) {
     store.setState({ settings });
@@ -40,9 +41,10 @@ export function createRuntime(services) {
       settings.language,
       services.locale.getLanguageTags(),
     );
-    if (language !== i18n.language) {
-      await i18n.changeLanguage(language);
+    if (language !== languageChange?.language) {
+      languageChange = { language, result: i18n.changeLanguage(language) };
     }
+    await languageChange.result;
   }
 
   function switchRole(role) {
