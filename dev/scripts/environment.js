@@ -9,6 +9,8 @@ const PUBLIC_DIRECTORY = '.expo/public';
 const TOOL_ENVIRONMENT = {
   ...process.env,
   EXPO_PUBLIC_FOLDER: PUBLIC_DIRECTORY,
+  // Metro can't serve a lazy chunk for a file outside dev/.
+  EXPO_NO_METRO_LAZY: '1',
   // These keep Expo and the Firebase CLI from looking for an account or a cloud host.
   EXPO_NO_TELEMETRY: '1',
   EXPO_OFFLINE: '1',
