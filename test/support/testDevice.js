@@ -1,6 +1,12 @@
 import { deleteApp, initializeApp } from 'firebase/app';
 import { initializeAuth, updateCurrentUser } from 'firebase/auth';
-import { getFirestore, setLogLevel, terminate } from 'firebase/firestore';
+import {
+  initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
+  setLogLevel,
+  terminate,
+} from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import { v4 as createUuid } from 'uuid';
 import {
@@ -24,7 +30,12 @@ async function createFirebase(savedUser) {
   const firebase = {
     app,
     auth: initializeAuth(app),
-    firestore: getFirestore(app),
+    // The default cache can keep a document as missing after a read that raced its creation.
+    firestore: initializeFirestore(app, {
+      localCache: memoryLocalCache({
+        garbageCollector: memoryEagerGarbageCollector(),
+      }),
+    }),
     functions: getFunctions(app),
   };
   connectEmulators(firebase, { host: '127.0.0.1', ports: EMULATOR_PORTS });
