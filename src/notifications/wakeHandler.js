@@ -1,6 +1,10 @@
 import { getErrorCode } from '../utils/AppError';
+import { SECOND_MS } from '../utils/durations';
 import { buildUnlinkedAlert } from './alertContent';
 import { buildGenericNotification } from './messageContent';
+
+/** The purge retries until it succeeds, and must not hold up the next wake. */
+const PURGE_TIMEOUT_MS = 5 * SECOND_MS;
 
 /**
  * Returns the wake path of every platform. The receiver fetches, decrypts and
@@ -8,7 +12,7 @@ import { buildGenericNotification } from './messageContent';
  * time `syncMessages` settles.
  */
 export function createWakeHandler({ runtime, receiver, enqueueTask }) {
-  const { notifications, logger } = runtime.services;
+  const { clock, logger, notifications } = runtime.services;
 
   async function trySyncMessages() {
     try {
@@ -38,11 +42,23 @@ export function createWakeHandler({ runtime, receiver, enqueueTask }) {
 
   async function showFallbackIfNeeded({ isSynced, earlierIds }) {
     const shownNotifications = await notifications.listNotifications();
-    if (shownNotifications.every(({ id }) => earlierIds.includes(id))) {
-      await notifications.showNotification(
-        buildFallback({ isSynced, shownNotifications }),
-      );
+    if (shownNotifications.some(({ id }) => !earlierIds.includes(id))) {
+      return;
     }
+    const fallback = buildFallback({ isSynced, shownNotifications });
+    await notifications.showNotification(fallback);
+    // While a tab is visible, the required notification need not stay on display.
+    const visibleKeys = await notifications.listVisibleKeys();
+    if (fallback.kind === 'generic' && visibleKeys.length > 0) {
+      await notifications.dismissNotification(fallback.tag);
+    }
+  }
+
+  function waitForPurgeOrTimeout() {
+    return new Promise(resolve => {
+      const cancelTimeout = clock.startTimer(resolve, PURGE_TIMEOUT_MS);
+      receiver.waitForPurge().then(cancelTimeout).then(resolve);
+    });
   }
 
   return async function handleWake({ source }) {
@@ -55,5 +71,6 @@ export function createWakeHandler({ runtime, receiver, enqueueTask }) {
         await showFallbackIfNeeded({ isSynced, earlierIds });
       }
     });
+    await waitForPurgeOrTimeout();
   };
 }

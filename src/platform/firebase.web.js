@@ -1,7 +1,7 @@
 import { initializeApp } from 'firebase/app';
 import { indexedDBLocalPersistence, initializeAuth } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
+import { createFirestore } from './firestore';
 
 /** Creates the Firebase clients. Tabs and the service worker share the anonymous user. */
 export function initializeFirebase(config) {
@@ -9,7 +9,7 @@ export function initializeFirebase(config) {
   return {
     app,
     auth: initializeAuth(app, { persistence: indexedDBLocalPersistence }),
-    firestore: getFirestore(app),
+    firestore: createFirestore(app),
     functions: getFunctions(app),
   };
 }

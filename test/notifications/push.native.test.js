@@ -78,6 +78,19 @@ describe('wake', () => {
     ]);
   });
 
+  test('dismisses the required notification while a conversation is in view', async () => {
+    const pair = await createPair({ isVisible: true });
+    pair.getNotifier().setVisibleConversation(CONTACT.address);
+    await pair.relaySms();
+
+    await pair.push.send();
+
+    expect(pair.notifications.store.getState()).toMatchObject({
+      history: [{ isSilent: true }],
+      shown: [],
+    });
+  });
+
   test('replaces a generic notification with the next message', async () => {
     const pair = await createPair();
     await pair.push.send();
