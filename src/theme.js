@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
 
 export const SOURCE_COLOR = '#1565D8';
 export const MAX_CONTENT_WIDTH = 560;
@@ -51,15 +51,18 @@ const DARK_COLORS = {
   warning: '#F7BD48',
   warningContainer: '#5D4200',
   onWarningContainer: '#FFDEA6',
+  errorContainer: '#5F1F1E',
+  onErrorContainer: '#FFDAD6',
   backdrop: 'rgba(0, 0, 0, 0.6)',
 };
 
 function createFont(baseFont, language) {
-  const font = { ...baseFont, writingDirection: language.direction };
-  if (language.direction === 'rtl' || language.code === 'hi') {
-    // Letter spacing disconnects the letters of joined scripts.
-    font.letterSpacing = 0;
-  }
+  // Material's letter spacing suits only Roboto, and breaks joined scripts.
+  const font = {
+    ...baseFont,
+    letterSpacing: 0,
+    writingDirection: language.direction,
+  };
   if (language.code === 'ur' && font.fontSize) {
     font.lineHeight = Math.round(font.fontSize * URDU_LINE_HEIGHT_RATIO);
   }
@@ -72,7 +75,8 @@ function createFont(baseFont, language) {
 }
 
 /**
- * Builds the Paper theme.
+ * Builds the Paper theme. It does not extend `MD3LightTheme`, because importing
+ * that adds every Paper component to the bundle.
  *
  * @param {object} options
  * @param {import('@pchmn/expo-material3-theme').Material3Theme} options.palette
@@ -81,10 +85,12 @@ function createFont(baseFont, language) {
  * @param {{ code: string, direction: 'ltr' | 'rtl' }} options.language
  */
 export function createTheme({ palette, isDark, isMotionReduced, language }) {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   const scheme = isDark ? palette.dark : palette.light;
   return {
-    ...baseTheme,
+    version: 3,
+    isV3: true,
+    roundness: 4,
+    dark: isDark,
     direction: language.direction,
     animation: { scale: isMotionReduced ? 0 : 1 },
     accents: ACCENTS,
@@ -97,7 +103,7 @@ export function createTheme({ palette, isDark, isMotionReduced, language }) {
       header: scheme.elevation.level2,
     },
     fonts: Object.fromEntries(
-      Object.entries(baseTheme.fonts).map(([variant, font]) => [
+      Object.entries(configureFonts()).map(([variant, font]) => [
         variant,
         createFont(font, language),
       ]),

@@ -1,48 +1,29 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import useIsMotionReduced from '../hooks/useIsMotionReduced';
 import useReceiverState from '../hooks/useReceiverState';
+import useRoleScreens from '../hooks/useRoleScreens';
 import useServices from '../hooks/useServices';
 import useSharer from '../hooks/useSharer';
 import useSharerState from '../hooks/useSharerState';
 import AboutScreen from '../screens/AboutScreen';
-import ArchiveScreen from '../screens/ArchiveScreen';
-import ComposeScreen from '../screens/ComposeScreen';
-import ConversationScreen from '../screens/ConversationScreen';
-import InboxScreen from '../screens/InboxScreen';
-import KeepReadyScreen from '../screens/KeepReadyScreen';
 import LinkBrokenScreen from '../screens/LinkBrokenScreen';
 import LinkCheckScreen from '../screens/LinkCheckScreen';
-import LinkedDevicesScreen from '../screens/LinkedDevicesScreen';
 import LinkPasteScreen from '../screens/LinkPasteScreen';
 import LinkScanScreen from '../screens/LinkScanScreen';
-import PermissionsScreen from '../screens/PermissionsScreen';
 import RoleChoiceScreen from '../screens/RoleChoiceScreen';
-import SearchScreen from '../screens/SearchScreen';
 import SettingsScreen from '../screens/SettingsScreen';
-import ShowCodeScreen from '../screens/ShowCodeScreen';
-import SimPhoneScreen from '../screens/SimPhoneScreen';
-import InboxLayout from './InboxLayout';
+import LoadingState from './LoadingState';
 
 const Stack = createNativeStackNavigator();
 
-const SCREENS = {
+const COMMON_SCREENS = {
   About: AboutScreen,
-  Archive: ArchiveScreen,
-  Compose: ComposeScreen,
-  Conversation: ConversationScreen,
-  Inbox: InboxScreen,
-  KeepReady: KeepReadyScreen,
   LinkBroken: LinkBrokenScreen,
   LinkCheck: LinkCheckScreen,
-  LinkedDevices: LinkedDevicesScreen,
   LinkPaste: LinkPasteScreen,
   LinkScan: LinkScanScreen,
-  Permissions: PermissionsScreen,
   RoleChoice: RoleChoiceScreen,
-  Search: SearchScreen,
   Settings: SettingsScreen,
-  ShowCode: ShowCodeScreen,
-  SimPhone: SimPhoneScreen,
 };
 
 /** Returns the routes that exist in `stage`. The stack opens on the first. */
@@ -97,9 +78,15 @@ export default function AppNavigator() {
   const { platform } = useServices().device;
   const hasDevices = useSharerState(state => state.devices.length > 0);
   const isMotionReduced = useIsMotionReduced();
+  const roleScreens = useRoleScreens(stage);
+  if (!roleScreens) {
+    return <LoadingState />;
+  }
+
+  const { Layout, screens } = roleScreens;
   return (
     <Stack.Navigator
-      layout={layoutProps => <InboxLayout {...layoutProps} />}
+      layout={Layout && (layoutProps => <Layout {...layoutProps} />)}
       screenOptions={{
         headerShown: false,
         animation: isMotionReduced ? 'none' : 'default',
@@ -109,7 +96,7 @@ export default function AppNavigator() {
           key={name}
           name={name}
           navigationKey={stage}
-          component={SCREENS[name]}
+          component={screens[name] ?? COMMON_SCREENS[name]}
         />
       ))}
     </Stack.Navigator>

@@ -19,7 +19,7 @@ export default function LinkCodePanel({ linking, onRefresh }) {
   const { colors } = useTheme();
   const copyText = useCopyText();
   return (
-    <>
+    <View style={styles.panel}>
       <Text
         role="heading"
         aria-level={2}
@@ -86,11 +86,12 @@ export default function LinkCodePanel({ linking, onRefresh }) {
           {t('showCode.warning')}
         </SecondaryText>
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  panel: { flexGrow: 1, justifyContent: 'center', gap: 14 },
   fill: { flex: 1 },
   heading: { textAlign: 'center' },
   quietZone: {

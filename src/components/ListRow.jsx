@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
+import { RADIUS } from '../theme';
 import AppIcon from './AppIcon';
 import SecondaryText from './SecondaryText';
 
@@ -19,6 +20,7 @@ export default function ListRow({
   description,
   trailing,
   color,
+  role = 'button',
   onPress,
   style,
   children,
@@ -43,14 +45,29 @@ export default function ListRow({
   if (!onPress) {
     return content;
   }
+
+  // In a browser, the space bar presses only elements with the role "button".
+  function handleKeyDown(event) {
+    if (event.key === ' ' && role !== 'button') {
+      event.preventDefault();
+      onPress();
+    }
+  }
+
   return (
-    <TouchableRipple role="button" {...buttonProps} onPress={() => onPress()}>
+    <TouchableRipple
+      {...buttonProps}
+      role={role}
+      onKeyDown={handleKeyDown}
+      onPress={() => onPress()}
+      style={styles.button}>
       {content}
     </TouchableRipple>
   );
 }
 
 const styles = StyleSheet.create({
+  button: { borderRadius: RADIUS.card },
   row: {
     minHeight: 56,
     flexDirection: 'row',

@@ -57,5 +57,5 @@ export default function PermissionCard({ steps, statuses, isCurrent = false }) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 5 },
-  row: { paddingVertical: 9 },
+  row: { gap: 12, paddingHorizontal: 14, paddingVertical: 9 },
 });

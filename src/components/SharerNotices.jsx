@@ -6,11 +6,15 @@ import useServices from '../hooks/useServices';
 import useSharer from '../hooks/useSharer';
 import useSharerState from '../hooks/useSharerState';
 import { isolateLeftToRight, isolateText } from '../i18n/bidi';
+import { formatAddress } from '../utils/address';
 import { ISSUE_FIXES } from '../utils/issueFixes';
+import { getRegionCode } from '../utils/sims';
 import NoticeBanner from './NoticeBanner';
 
-function getRecipient({ displayName, address }) {
-  return displayName ? isolateText(displayName) : isolateLeftToRight(address);
+function getRecipient({ displayName, address }, regionCode) {
+  return displayName
+    ? isolateText(displayName)
+    : isolateLeftToRight(formatAddress(address, regionCode));
 }
 
 /** A banner for each condition that stops or delays sharing. */
@@ -24,6 +28,7 @@ export default function SharerNotices() {
   const hasPendingUnlinks = useRuntimeState(state => state.hasPendingUnlinks);
   const issues = useSharerState(state => state.issues);
   const failedReply = useSharerState(state => state.failedReply);
+  const regionCode = useSharerState(state => getRegionCode(state.sims, null));
 
   async function fixIssue(issue) {
     const { permissionName, settingsPage } = ISSUE_FIXES[issue];
@@ -52,7 +57,7 @@ export default function SharerNotices() {
           icon="alert-circle-outline"
           tone="error"
           title={t('linkedDevices.failedReply', {
-            recipient: getRecipient(failedReply),
+            recipient: getRecipient(failedReply, regionCode),
           })}
           text={t(`failure.${failedReply.failureReason}.title`)}
           onDismiss={() => sharer.dismissFailedReply()}

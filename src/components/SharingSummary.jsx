@@ -17,7 +17,7 @@ function useSummary() {
   if (count === 0 || issues.includes('receive_sms_denied')) {
     return {
       icon: 'shield-off-outline',
-      tone: 'info',
+      tone: 'error',
       title: t('linkedDevices.stoppedTitle'),
       body: t('linkedDevices.stoppedBody'),
     };

@@ -31,6 +31,8 @@ export default function SheetPanel({ onClose, children }) {
       modal={false}
       height={height + DRAG_HANDLE_HEIGHT}
       openDuration={OPEN_DURATION_MS * animation.scale}
+      // `onClose` unmounts the sheet, which a closing animation would outlive.
+      closeDuration={0}
       disableBodyPanning
       disableKeyboardHandling
       onClose={onClose}

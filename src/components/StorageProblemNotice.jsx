@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useRuntime from '../hooks/useRuntime';
 import useRuntimeState from '../hooks/useRuntimeState';
@@ -9,6 +10,7 @@ import NoticeBanner from './NoticeBanner';
 /** Reports a failed write or an unreadable record over whichever screen is open. */
 export default function StorageProblemNotice() {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const runtime = useRuntime();
   const storageProblem = useRuntimeState(state => state.storageProblem);
@@ -22,6 +24,7 @@ export default function StorageProblemNotice() {
         tone="error"
         text={t(`appStatus.storageProblems.${storageProblem}`)}
         onDismiss={() => runtime.dismissStorageProblem()}
+        style={{ boxShadow: `0 4px 16px ${colors.backdrop}` }}
       />
     </View>
   );

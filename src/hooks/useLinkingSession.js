@@ -5,6 +5,8 @@ import useRuntime from './useRuntime';
 import useSharer from './useSharer';
 import useSharerState from './useSharerState';
 
+const IDLE_STATE = { step: 'idle' };
+
 function getProblemReason(linking) {
   if (linking.step === 'failed') {
     return linking.errorReason;
@@ -21,7 +23,11 @@ export default function useLinkingSession() {
   const sharer = useSharer();
   const runAction = useAction();
   const authenticateUser = useAuthentication();
-  const linking = useSharerState(state => state.linking);
+  const [hasStarted, setHasStarted] = useState(false);
+  // The sharer outlives the screen, and may hold an earlier session's state.
+  const linking = useSharerState(state =>
+    hasStarted ? state.linking : IDLE_STATE,
+  );
   const [localReason, setLocalReason] = useState(null);
   const isAuthenticatedRef = useRef(false);
   const isMountedRef = useRef(false);
@@ -36,6 +42,7 @@ export default function useLinkingSession() {
     }
     if (isAuthenticatedRef.current && isMountedRef.current) {
       await sharer.createLinkCode();
+      setHasStarted(true);
     }
   }, [i18n, sharer, authenticateUser]);
 

@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import LinkCodePanel from '../components/LinkCodePanel';
 import LinkCodeProblem from '../components/LinkCodeProblem';
 import LinkConfirmation from '../components/LinkConfirmation';
@@ -63,7 +62,7 @@ export default function ShowCodeScreen() {
     );
   }
   return (
-    <Screen isScrollable header={header} contentStyle={styles.content}>
+    <Screen isScrollable header={header}>
       {isAutomaticTimeOff && (
         <NoticeBanner
           icon="clock-alert-outline"
@@ -76,7 +75,3 @@ export default function ShowCodeScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { justifyContent: 'center' },
-});
