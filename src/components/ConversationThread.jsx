@@ -16,6 +16,7 @@ export default function ConversationThread({
   thread,
   conversation,
   messages,
+  hasOlder,
   hasNewer,
   firstUnreadMessageId,
   highlightedMessageId,
@@ -24,7 +25,7 @@ export default function ConversationThread({
   const receiver = useReceiver();
   const runAction = useAction();
   const regionCode = useRegionCode(conversation.lastInboundSlot);
-  const saveDraft = useDraftSaver(conversationId);
+  const { scheduleDraft, flushDraft } = useDraftSaver(conversation);
   const listRef = useRef(null);
   const composerRef = useRef(null);
   const [hasReplied, setHasReplied] = useState(false);
@@ -32,6 +33,7 @@ export default function ConversationThread({
 
   async function sendReply({ body, simSlot }) {
     await receiver.sendReply({ conversationId, address, body, simSlot });
+    flushDraft();
     setHasReplied(true);
     listRef.current?.jumpToNewest();
   }
@@ -57,6 +59,7 @@ export default function ConversationThread({
           ref={listRef}
           thread={thread}
           messages={messages}
+          hasOlder={hasOlder}
           hasNewer={hasNewer}
           firstUnreadMessageId={hasReplied ? null : firstUnreadMessageId}
           highlightedMessageId={highlightedMessageId}
@@ -69,7 +72,7 @@ export default function ConversationThread({
           prefersFocus
           initialBody={conversation.draft}
           preferredSlot={getConversationSlot(conversation, messages)}
-          onBodyChange={saveDraft}
+          onBodyChange={scheduleDraft}
           onSend={sendReply}
         />
       ) : (

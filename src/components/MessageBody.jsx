@@ -22,11 +22,14 @@ export default function MessageBody({ message, color, onOpenMenu }) {
   const body = isBlank ? t('message.emptyBody') : message.body;
   const direction = getTextDirection(body);
   const authorLabel = t(`message.direction.${message.direction}`);
+  // A browser has no `accessibilityHint`, so a group names the author there.
+  const groupProps = isBrowser && { role: 'group', 'aria-label': authorLabel };
   const parts = useMemo(() => splitByRanges(body, findWebLinks(body)), [body]);
 
   return (
-    <DirectionView role="group" aria-label={authorLabel} direction={direction}>
+    <DirectionView {...groupProps} direction={direction}>
       <Text
+        accessible
         variant="bodyLarge"
         selectable={isBrowser}
         accessibilityHint={authorLabel}

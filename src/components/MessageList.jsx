@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useAction from '../hooks/useAction';
 import useDebouncedValue from '../hooks/useDebouncedValue';
+import useHasElapsed from '../hooks/useHasElapsed';
 import useRowMenu from '../hooks/useRowMenu';
 import useThreadScroll from '../hooks/useThreadScroll';
 import { buildThreadRows } from '../utils/threadRows';
@@ -13,7 +14,7 @@ import MessageMenu from './MessageMenu';
 import MessageRow from './MessageRow';
 
 /** Outlasts the first layout, during which the list is not yet in position. */
-const JUMP_BUTTON_DELAY_MS = 200;
+const LAYOUT_DELAY_MS = 200;
 const BOTTOM_ANCHOR = { startRenderingFromBottom: true };
 
 function getRowKey(row) {
@@ -41,6 +42,7 @@ function MessageList({
   ref,
   thread,
   messages,
+  hasOlder,
   hasNewer,
   firstUnreadMessageId,
   highlightedMessageId,
@@ -58,8 +60,9 @@ function MessageList({
   );
   const isAwayFromEnd = useDebouncedValue(
     hasNewer || leftEndAt !== null,
-    JUMP_BUTTON_DELAY_MS,
+    LAYOUT_DELAY_MS,
   );
+  const canLoadOlder = useHasElapsed(LAYOUT_DELAY_MS) && hasOlder;
   const { menuItem, openMenu, closeMenu } = useRowMenu(messages);
   const rows = useMemo(
     () => buildThreadRows(messages, firstUnreadMessageId),
@@ -98,7 +101,9 @@ function MessageList({
             : undefined
         }
         maintainVisibleContentPosition={BOTTOM_ANCHOR}
-        onStartReached={() => runAction(thread.loadOlder)}
+        onStartReached={
+          canLoadOlder ? () => runAction(thread.loadOlder) : undefined
+        }
         onStartReachedThreshold={1}
         onEndReached={hasNewer ? () => runAction(thread.loadNewer) : undefined}
         onEndReachedThreshold={1}

@@ -6,24 +6,31 @@ import useServices from './useServices';
 const DEBOUNCE_MS = 400;
 
 /**
- * Returns a function that stores a draft once typing pauses. A pending draft is
- * stored at once when the component unmounts or the app is hidden.
+ * `scheduleDraft` stores a draft once typing pauses. `flushDraft` stores it at
+ * once, as do unmounting and hiding the app.
  */
-export default function useDraftSaver(conversationId) {
+export default function useDraftSaver({ id, draft: initialDraft }) {
   const { messages } = useReceiver();
   const { clock, visibility } = useServices();
   const runAction = useAction();
-  const pendingRef = useRef(null);
+  const typedDraftRef = useRef(initialDraft);
+  const flushedDraftRef = useRef(initialDraft);
+  const cancelTimerRef = useRef(null);
 
-  const flushDraft = useCallback(() => {
-    if (pendingRef.current === null) {
+  const flushDraft = useCallback(async () => {
+    cancelTimerRef.current?.();
+    const draft = typedDraftRef.current;
+    if (draft === flushedDraftRef.current) {
       return;
     }
-    const { draft, cancelTimer } = pendingRef.current;
-    pendingRef.current = null;
-    cancelTimer();
-    runAction(() => messages.updateConversation(conversationId, { draft }));
-  }, [conversationId, messages, runAction]);
+    flushedDraftRef.current = draft;
+    const isStored = await runAction(() =>
+      messages.updateConversation(id, { draft }),
+    );
+    if (!isStored) {
+      flushedDraftRef.current = null;
+    }
+  }, [id, messages, runAction]);
 
   useEffect(() => {
     const unsubscribe = visibility.onChange(flushDraft);
@@ -33,14 +40,11 @@ export default function useDraftSaver(conversationId) {
     };
   }, [visibility, flushDraft]);
 
-  return useCallback(
-    body => {
-      pendingRef.current?.cancelTimer();
-      pendingRef.current = {
-        draft: body.trim() === '' ? '' : body,
-        cancelTimer: clock.startTimer(flushDraft, DEBOUNCE_MS),
-      };
-    },
-    [clock, flushDraft],
-  );
+  function scheduleDraft(body) {
+    typedDraftRef.current = body.trim() === '' ? '' : body;
+    cancelTimerRef.current?.();
+    cancelTimerRef.current = clock.startTimer(flushDraft, DEBOUNCE_MS);
+  }
+
+  return { scheduleDraft, flushDraft };
 }
