@@ -11,5 +11,8 @@ module.exports = {
   platforms: ['android', 'ios', 'web'],
   android: { package: android.package },
   ios: { bundleIdentifier: ios.bundleIdentifier },
-  web: { ...baseConfig.web, favicon: '../src/assets/favicon.png' },
+  web: {
+    ...baseConfig.web,
+    favicon: require.resolve('../src/assets/favicon.png'),
+  },
 };

@@ -16,7 +16,7 @@ async function resetDevices(...devices) {
 export default function PageHeader({ sharer, receiver }) {
   const [isBusy, setIsBusy] = useState(false);
   const [errorMessage, setErrorMessage] = useState(null);
-  const isDisabled = isBusy || !sharer.state || !receiver.state;
+  const isLoading = !sharer.state || !receiver.state;
 
   async function runAction(action) {
     setIsBusy(true);
@@ -36,12 +36,12 @@ export default function PageHeader({ sharer, receiver }) {
       <p className="error" role="alert">
         {errorMessage}
       </p>
-      <button disabled={isDisabled} onClick={() => runAction(resetDevices)}>
+      <button disabled={isLoading} onClick={() => runAction(resetDevices)}>
         Reset both devices
       </button>
       <button
         className="filled"
-        disabled={isDisabled || receiver.state.linkStatus === 'active'}
+        disabled={isLoading || isBusy || receiver.state.linkStatus === 'active'}
         onClick={() => runAction(linkDevices)}>
         Link them for me
       </button>

@@ -18,7 +18,7 @@ function runCommand(command, environment) {
 function runWithEmulators(command) {
   const script = `node dev/scripts/warmUpFunctions.js && ${command}`;
   runCommand(
-    `firebase emulators:exec ${EMULATOR_OPTIONS} --log-verbosity QUIET ${JSON.stringify(script)}`,
+    `firebase emulators:exec ${EMULATOR_OPTIONS} --log-verbosity SILENT ${JSON.stringify(script)}`,
   );
 }
 

@@ -1,12 +1,6 @@
 import { deleteApp, initializeApp } from 'firebase/app';
 import { initializeAuth, updateCurrentUser } from 'firebase/auth';
-import {
-  initializeFirestore,
-  memoryEagerGarbageCollector,
-  memoryLocalCache,
-  setLogLevel,
-  terminate,
-} from 'firebase/firestore';
+import { setLogLevel, terminate } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import { v4 as createUuid } from 'uuid';
 import {
@@ -16,6 +10,7 @@ import {
 } from '../../dev/emulatorClient';
 import { EMULATOR_PORTS, PROJECT_ID } from '../../dev/emulatorConfig';
 import { createFakeServices } from '../../dev/fakes/fakeServices';
+import { createFirestore } from '../../src/platform/firestore';
 import { createRuntime } from '../../src/runtime/runtime';
 import { createProcessScope } from './processScope';
 import { registerTeardown } from './teardown';
@@ -30,12 +25,7 @@ async function createFirebase(savedUser) {
   const firebase = {
     app,
     auth: initializeAuth(app),
-    // The default cache can keep a document as missing after a read that raced its creation.
-    firestore: initializeFirestore(app, {
-      localCache: memoryLocalCache({
-        garbageCollector: memoryEagerGarbageCollector(),
-      }),
-    }),
+    firestore: createFirestore(app),
     functions: getFunctions(app),
   };
   connectEmulators(firebase, { host: '127.0.0.1', ports: EMULATOR_PORTS });
