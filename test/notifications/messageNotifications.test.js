@@ -3,6 +3,7 @@ import {
   advanceTime,
   createTestDevice,
   linkDevices,
+  listEnvelopes,
   waitForLinkStatus,
   waitForMessage,
   waitForMessageCount,
@@ -133,16 +134,19 @@ describe('suppression', () => {
 
 describe('backlog', () => {
   async function relayBacklog(
-    { fakeSms, receiver, sharerDevice },
+    { channelId, fakeSms, receiver, receiverDevice },
     messageCount,
   ) {
-    sharerDevice.fakes.network.setOnline(false);
+    receiverDevice.fakes.network.setOnline(false);
     for (let index = 0; index < messageCount; index += 1) {
       const address = index % 2 === 0 ? CONTACT.address : OTHER_ADDRESS;
       fakeSms.receiveSms({ address, body: `Message ${index}` });
     }
-    await waitUntil(() => fakeSms.listQueuedEvents().length === 0);
-    sharerDevice.fakes.network.setOnline(true);
+    await waitUntil(
+      async () =>
+        (await listEnvelopes(channelId, 'sms_in')).length === messageCount,
+    );
+    receiverDevice.fakes.network.setOnline(true);
     await waitForMessageCount(receiver, messageCount);
   }
 
