@@ -16,6 +16,8 @@ import { PEER_PRESENCE_RECORD } from './presence';
  * @property {(seqs: number[]) => Promise<void>} [onRefusedAsPaused]
  */
 
+const isEnded = channel => channel === null || channel.state === 'unlinked';
+
 /** @typedef {ReturnType<typeof createLinkContext>} LinkContext */
 
 /**
@@ -78,7 +80,7 @@ export function createLinkContext(core, link, handlers) {
       return;
     }
     channel = nextChannel;
-    if (channel === null || channel.state === 'unlinked') {
+    if (isEnded(channel)) {
       scope.close();
       handlers.onUnlinked();
     } else {
@@ -99,9 +101,16 @@ export function createLinkContext(core, link, handlers) {
     /** Returns the last channel document from the server, or null before the first. */
     getChannel: () => channel,
     setChannel,
-    async refreshChannel() {
-      setChannel(await (await getClient()).fetchChannel(link.channelId));
-      return channel;
+    /** Reads the channel from the server, and ends the link if the channel has ended. */
+    async fetchChannel() {
+      const fetchedChannel = await (
+        await getClient()
+      ).fetchChannel(link.channelId);
+      // Any other state is left to the listener, whose value can be newer.
+      if (isEnded(fetchedChannel)) {
+        setChannel(fetchedChannel);
+      }
+      return fetchedChannel;
     },
     getSender: async senderRole => ({
       sharedKey: await linkStorage.loadSharedKey(),

@@ -75,7 +75,6 @@ export function createLinkSession(core, link, handlers) {
         }
       }),
     );
-    uploadTask.requestRun();
   }
 
   return {
@@ -96,7 +95,7 @@ export function createLinkSession(core, link, handlers) {
     /** Stores and acknowledges what is waiting, without relying on the listeners. */
     async fetchWaitingEnvelopes() {
       const client = await getClient();
-      await context.refreshChannel();
+      await context.fetchChannel();
       if (scope.isClosed()) {
         return;
       }

@@ -22,7 +22,7 @@ export function createUploader(context, outbox) {
       await (await getClient()).addEnvelopes(link.channelId, envelopes);
     } catch (error) {
       if (error.code === 'permission-denied') {
-        const channel = await context.refreshChannel();
+        const channel = await context.fetchChannel();
         if (channel?.state === 'paused') {
           await context.handlers.onRefusedAsPaused?.(
             envelopes.map(({ seq }) => seq),
@@ -35,7 +35,7 @@ export function createUploader(context, outbox) {
 
   const uploadTask = scope.createTask('upload', async () => {
     // The rules refuse envelopes until the sharer has activated the channel.
-    if (context.getChannel()?.state === 'pending') {
+    if (!['active', 'paused'].includes(context.getChannel()?.state)) {
       return;
     }
     const { seqs, entries } = await outbox.readBatch(state =>
