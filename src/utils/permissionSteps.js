@@ -22,3 +22,8 @@ export function findCurrentStep(statuses, skippedNames) {
 export function isBlockedStatus(status) {
   return status === 'blocked' || status === 'restricted';
 }
+
+/** Returns true when the current `step` was refused and needs an explanation. */
+export function isDenialShown(step, status) {
+  return step.denialPolicy !== 'skip' && status !== 'undetermined';
+}
