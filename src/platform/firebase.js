@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { initializeApp } from 'firebase/app';
 import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
+import { createFirestore } from './firestore';
 
 /** Creates the Firebase clients. The anonymous user is kept across restarts. */
 export function initializeFirebase(config) {
@@ -12,7 +12,7 @@ export function initializeFirebase(config) {
     auth: initializeAuth(app, {
       persistence: getReactNativePersistence(AsyncStorage),
     }),
-    firestore: getFirestore(app),
+    firestore: createFirestore(app),
     functions: getFunctions(app),
   };
 }
