@@ -5,57 +5,57 @@ import AppButton from './AppButton';
 import AppIcon from './AppIcon';
 import SecondaryText from './SecondaryText';
 
-/** Why `message` failed, what to do about it, and Retry. */
+/** Why `message` failed, Retry, and what to do before it. */
 export default function FailureFooter({ message, onRetry }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { failureReason } = message;
   return (
-    <View style={styles.footer}>
-      <View style={styles.lines}>
-        <View style={styles.reason}>
-          <AppIcon
-            name="alert-circle"
-            label={t('message.status.failed')}
-            size={16}
-            color={colors.error}
-          />
-          <Text
-            variant="labelMedium"
-            style={[styles.title, { color: colors.error }]}>
-            {t(`failure.${failureReason}.title`)}
-          </Text>
-        </View>
-        <SecondaryText variant="bodySmall" style={styles.hint}>
-          {t(`failure.${failureReason}.hint`)}
-        </SecondaryText>
+    <>
+      <View style={styles.reason}>
+        <AppIcon
+          name="alert-circle"
+          label={t('message.status.failed')}
+          size={16}
+          color={colors.error}
+        />
+        <Text
+          variant="labelMedium"
+          style={[styles.title, { color: colors.error }]}>
+          {t(`failure.${failureReason}.title`)}
+        </Text>
+        <AppButton
+          mode="text"
+          label={t('message.retry')}
+          onPress={() => onRetry(message)}
+          style={styles.retry}
+        />
       </View>
-      <AppButton
-        mode="text"
-        label={t('message.retry')}
-        onPress={() => onRetry(message)}
-      />
-    </View>
+      <SecondaryText variant="bodySmall" style={styles.hint}>
+        {t(`failure.${failureReason}.hint`)}
+      </SecondaryText>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: {
+  // The hint starts under the padding of Retry, which stays on top for taps.
+  reason: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: 4,
-    paddingStart: 32,
-    paddingVertical: 4,
-  },
-  lines: { flexShrink: 1, alignItems: 'flex-end' },
-  reason: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 4,
+    marginTop: -6,
+    marginBottom: -12,
+    zIndex: 1,
   },
   title: { flexShrink: 1 },
-  // The native renderers mirror "right" in a right-to-left layout.
-  hint: { textAlign: Platform.select({ web: 'end', default: 'right' }) },
+  retry: { maxWidth: '50%', marginEnd: -6 },
+  hint: {
+    paddingStart: 48,
+    paddingEnd: 6,
+    paddingBottom: 8,
+    // The native renderers mirror "right" in a right-to-left layout.
+    textAlign: Platform.select({ web: 'end', default: 'right' }),
+  },
 });

@@ -18,6 +18,7 @@ function InboxPane({ selectedKey }) {
         <FAB
           icon="message-plus-outline"
           label={t('inbox.newMessage')}
+          labelMaxFontSizeMultiplier={1.4}
           onPress={() => openFromInbox('Compose')}
         />
       }>

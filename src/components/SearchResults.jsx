@@ -9,9 +9,9 @@ import useMessageSearch from '../hooks/useMessageSearch';
 import useReceiver from '../hooks/useReceiver';
 import { matchesConversation } from '../utils/recipientSuggestions';
 import { buildSearchRows } from '../utils/searchRows';
-import EmptyState from './EmptyState';
 import ListActivity from './ListActivity';
 import ListCell from './ListCell';
+import ScrollingEmptyState from './ScrollingEmptyState';
 import SearchResultRow from './SearchResultRow';
 import SecondaryText from './SecondaryText';
 
@@ -40,7 +40,7 @@ function SearchResults({ query }) {
 
   if (progress.isComplete && rows.length === 0) {
     return (
-      <EmptyState
+      <ScrollingEmptyState
         icon="text-search"
         title={t('search.noResultsTitle')}
         body={t('search.noResultsBody')}

@@ -1,11 +1,11 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import ConversationList from '../components/ConversationList';
-import EmptyState from '../components/EmptyState';
 import ListActivity from '../components/ListActivity';
 import ListSpinner from '../components/ListSpinner';
 import Screen from '../components/Screen';
 import ScreenHeader from '../components/ScreenHeader';
+import ScrollingEmptyState from '../components/ScrollingEmptyState';
 import useConversations from '../hooks/useConversations';
 import useGoBack from '../hooks/useGoBack';
 
@@ -24,7 +24,7 @@ export default function ArchiveScreen({ navigation }) {
       header={<ScreenHeader title={t('archive.title')} onBack={goBack} />}>
       {isEmpty && !isComplete && <ListSpinner />}
       {isEmpty && isComplete && (
-        <EmptyState
+        <ScrollingEmptyState
           icon="archive-outline"
           title={t('archive.emptyTitle')}
           body={t('archive.emptyBody')}

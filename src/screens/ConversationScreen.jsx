@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import AppButton from '../components/AppButton';
 import ConversationHeader from '../components/ConversationHeader';
 import ConversationThread from '../components/ConversationThread';
-import EmptyState from '../components/EmptyState';
 import ListSpinner from '../components/ListSpinner';
 import Screen from '../components/Screen';
 import ScreenHeader from '../components/ScreenHeader';
+import ScrollingEmptyState from '../components/ScrollingEmptyState';
 import useGoBack from '../hooks/useGoBack';
 import useIsWide from '../hooks/useIsWide';
 import useThread from '../hooks/useThread';
@@ -35,7 +35,7 @@ export default function ConversationScreen({ route }) {
     <Screen isKeyboardAvoiding maxWidth="100%" header={header}>
       {threadState === null && <ListSpinner />}
       {conversation === null && (
-        <EmptyState
+        <ScrollingEmptyState
           icon="message-off-outline"
           title={t('conversation.missingTitle')}
           body={t('conversation.missingBody')}>
@@ -44,7 +44,7 @@ export default function ConversationScreen({ route }) {
             label={t('conversation.missingAction')}
             onPress={goBack}
           />
-        </EmptyState>
+        </ScrollingEmptyState>
       )}
       {conversation && (
         <ConversationThread

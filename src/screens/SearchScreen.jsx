@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../components/EmptyState';
 import Screen from '../components/Screen';
+import ScrollingEmptyState from '../components/ScrollingEmptyState';
 import SearchHeader from '../components/SearchHeader';
 import SearchResults from '../components/SearchResults';
 import useDebouncedValue from '../hooks/useDebouncedValue';
@@ -17,7 +17,7 @@ export default function SearchScreen() {
       isKeyboardAvoiding
       header={<SearchHeader text={text} onChangeText={setText} />}>
       {query === '' ? (
-        <EmptyState icon="magnify" body={t('search.hint')} />
+        <ScrollingEmptyState icon="magnify" body={t('search.hint')} />
       ) : (
         <SearchResults query={query} />
       )}
