@@ -1,0 +1,150 @@
+const { receiveSms } = require('./support/devices');
+const { expect, test } = require('./support/fixtures');
+const {
+  AMINA,
+  getBubble,
+  getComposer,
+  getRow,
+  getThread,
+  openConversation,
+  receiveMany,
+} = require('./support/messaging');
+
+test.describe('the composer', () => {
+  test.beforeEach(({ linkedPair }) => openConversation(linkedPair));
+
+  test('breaks a line on Shift+Enter and sends on Enter', async ({
+    linkedPair: { receiverPage: page },
+  }) => {
+    await page.keyboard.type('One');
+    await page.keyboard.press('Shift+Enter');
+    await page.keyboard.type('Two');
+    await expect(getComposer(page)).toHaveValue('One\nTwo');
+
+    await page.keyboard.press('Enter');
+
+    await expect(getBubble(page, 'One Two')).toBeVisible();
+  });
+
+  test('does not send on the Enter that ends an IME composition', async ({
+    linkedPair: { receiverPage: page },
+  }) => {
+    const composer = getComposer(page);
+    await composer.fill('你好');
+
+    await composer.dispatchEvent('keydown', {
+      key: 'Enter',
+      isComposing: true,
+    });
+    await composer.dispatchEvent('keydown', { key: 'Enter', keyCode: 229 });
+
+    await expect(composer).toHaveValue('你好');
+  });
+
+  test('grows to six lines and shrinks again', async ({ linkedPair }) => {
+    const composer = getComposer(linkedPair.receiverPage);
+
+    await composer.fill('line\n'.repeat(9));
+    await expect(composer).toHaveCSS('height', '168px');
+
+    await composer.fill('line');
+    await expect(composer).toHaveCSS('height', '48px');
+  });
+});
+
+test.describe('a long thread', () => {
+  const MESSAGE_COUNT = 130;
+  const NEWEST_BODY = `Note ${MESSAGE_COUNT}`;
+
+  test.beforeEach(async ({ linkedPair }) => {
+    await receiveMany(linkedPair, MESSAGE_COUNT, number => ({
+      address: AMINA.address,
+      body: `Note ${number}`,
+    }));
+  });
+
+  async function openAtNewest(page) {
+    await getRow(page, AMINA.name).click();
+    await page.getByRole('button', { name: 'Jump to the newest text' }).click();
+    await expect(getBubble(page, NEWEST_BODY)).toBeInViewport();
+  }
+
+  async function scrollToBubble(page, body, deltaY) {
+    await getThread(page).hover();
+    await expect(async () => {
+      await page.mouse.wheel(0, deltaY);
+      await expect(getBubble(page, body)).toBeInViewport({ timeout: 500 });
+    }).toPass({ intervals: [0] });
+  }
+
+  test('pages down from the first unread message', async ({
+    linkedPair: { receiverPage: page },
+  }) => {
+    await getRow(page, AMINA.name).click();
+    await expect(getBubble(page, 'Note 1')).toBeInViewport();
+
+    await scrollToBubble(page, NEWEST_BODY, 2000);
+
+    await expect(getBubble(page, NEWEST_BODY)).toBeInViewport();
+  });
+
+  test('follows a new message while at its end', async ({ linkedPair }) => {
+    const { sharerPage, receiverPage: page } = linkedPair;
+    await openAtNewest(page);
+
+    await receiveSms(sharerPage, { address: AMINA.address, body: 'New' });
+
+    await expect(getBubble(page, 'New')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('stays at its end while the composer grows', async ({
+    linkedPair: { receiverPage: page },
+  }) => {
+    await openAtNewest(page);
+
+    await getComposer(page).fill('line\n'.repeat(9));
+
+    await expect(getBubble(page, NEWEST_BODY)).toBeInViewport({ ratio: 1 });
+  });
+
+  test('only announces a new message after paging up', async ({
+    linkedPair,
+  }) => {
+    const { sharerPage, receiverPage: page } = linkedPair;
+    await openAtNewest(page);
+    await scrollToBubble(page, 'Note 1', -2000);
+
+    await receiveSms(sharerPage, { address: AMINA.address, body: 'New' });
+
+    await expect(
+      page.getByRole('button', { name: '1 new text' }),
+    ).toBeVisible();
+    await expect(getBubble(page, 'Note 1')).toBeInViewport();
+  });
+
+  test('opens at a search result', async ({
+    linkedPair: { receiverPage: page },
+  }) => {
+    await page.getByRole('button', { name: 'Search' }).click();
+    await page.getByRole('searchbox').fill('note 64');
+
+    await page.getByRole('button', { name: 'Note 64' }).click();
+
+    await expect(page.getByLabel('Jump to the newest text')).toBeVisible();
+    await expect(getBubble(page, 'Note 64')).toBeInViewport({ ratio: 1 });
+  });
+});
+
+test('markup stays text and a link opens in a new tab', async ({
+  linkedPair,
+}) => {
+  const { sharerPage, receiverPage: page } = linkedPair;
+  const body = '<b>Hi</b> https://example.com/a';
+  await receiveSms(sharerPage, { address: AMINA.address, body });
+
+  await getRow(page, AMINA.name).click();
+
+  const link = getBubble(page, body).getByRole('link');
+  await expect(link).toHaveAttribute('href', 'https://example.com/a');
+  await expect(link).toHaveAttribute('target', '_blank');
+});
