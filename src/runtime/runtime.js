@@ -4,6 +4,7 @@ import { createI18n } from '../i18n/i18n';
 import { resolveLanguage } from '../i18n/languages';
 import { createScope } from '../utils/scope';
 import { openCore } from './core';
+import { eraseDevice } from './eraseDevice';
 import { startForegroundServiceSync } from './foregroundServiceSync';
 import { NO_ROLE, startRole } from './roles';
 import { DEFAULT_SETTINGS, saveSettings } from './settings';
@@ -112,18 +113,8 @@ export function createRuntime(services) {
         }
       }),
     async resetDevice() {
-      const { sms, storage } = services;
       runtime.stop();
-      try {
-        await sms?.setLinkIds([]);
-        // A new uid frees this device of the role and the links that it can no longer end.
-        await (await services.loadRelayClient()).signOut();
-        await storage.runExclusive(async () =>
-          storage.removeMany(await storage.listKeys('')),
-        );
-      } finally {
-        await runtime.start();
-      }
+      await eraseDevice(services).finally(runtime.start);
     },
     dismissStorageProblem: () => store.setState({ storageProblem: null }),
     getTimeMs: () =>
