@@ -7,9 +7,10 @@ const BATCH_SIZE = 16;
 
 /**
  * `eventIds` are those of the last batch, which the native queue delivers
- * again after a kill between the commit and the acknowledgement.
+ * again after a kill between the commit and the acknowledgement. `lastArrival`
+ * is the last text's `createdAt`, and `measuredAt` of the offset behind it.
  */
-const INITIAL_STATE = { eventIds: [], lastArrivalAt: null };
+const INITIAL_STATE = { eventIds: [], lastArrival: null };
 
 /**
  * Returns the task that moves the native queue's events into the database.
@@ -25,35 +26,44 @@ export async function createEventDrain(
   // A server time that precedes every event in the queue.
   let queueEmptyAt = serverClock.getMeasuredTimeMs();
 
-  /** Converts to server time. The lower bounds keep the order across clock jumps. */
-  function getArrivalTime(event, lastArrivalAt) {
-    const nowMs = serverClock.getTimeMs();
-    const ageMs = Math.max(0, clock.getTimeMs() - event.deviceTimeMs);
+  /** Keeps texts in order, until a newer measurement shows that the clock was ahead. */
+  function getEarliestNextTime(lastArrival) {
+    if (lastArrival === null) {
+      return 0;
+    }
     const wasClockAhead =
-      serverClock.isSynchronized() && lastArrivalAt > nowMs + MINUTE_MS;
+      serverClock.getMeasuredTimeMs() > lastArrival.measuredAt &&
+      lastArrival.createdAt > serverClock.getTimeMs() + MINUTE_MS;
+    return wasClockAhead ? 0 : lastArrival.createdAt + 1;
+  }
+
+  function getArrival(event, lastArrival) {
+    const ageMs = Math.max(0, clock.getTimeMs() - event.deviceTimeMs);
     const linkTimes = store
       .getState()
       .devices.filter(device => event.linkIds.includes(device.linkId))
       .map(device => device.linkedAt);
-    return Math.max(
-      nowMs - ageMs,
+    const createdAt = Math.max(
+      serverClock.getTimeMs() - ageMs,
+      getEarliestNextTime(lastArrival),
       queueEmptyAt,
-      wasClockAhead ? 0 : lastArrivalAt + 1,
       ...linkTimes,
     );
+    return { createdAt, measuredAt: serverClock.getMeasuredTimeMs() };
   }
 
   async function storeEvents(transaction, events, sims) {
     const state = (await transaction.get(DRAIN_KEY)) ?? INITIAL_STATE;
-    let { lastArrivalAt } = state;
-    for (const event of events.filter(
+    const newEvents = events.filter(
       ({ eventId }) => !state.eventIds.includes(eventId),
-    )) {
+    );
+    let { lastArrival } = state;
+    for (const event of newEvents) {
       if (event.type === 'received') {
-        lastArrivalAt = getArrivalTime(event, lastArrivalAt ?? 0);
+        lastArrival = getArrival(event, lastArrival);
         await smsForwarder.forwardSms(transaction, event, {
           sims,
-          createdAt: lastArrivalAt,
+          createdAt: lastArrival.createdAt,
         });
       } else {
         await replySender.acceptRadioEvent(transaction, event);
@@ -61,7 +71,7 @@ export async function createEventDrain(
     }
     transaction.set(DRAIN_KEY, {
       eventIds: events.map(event => event.eventId),
-      lastArrivalAt,
+      lastArrival,
     });
   }
 
@@ -84,7 +94,7 @@ export async function createEventDrain(
   });
 
   const showLastArrival = state =>
-    store.setState({ lastRelayedAt: state?.lastArrivalAt ?? null });
+    store.setState({ lastRelayedAt: state?.lastArrival?.createdAt ?? null });
   scope.addCleanup(database.onRecordChange(DRAIN_KEY, showLastArrival));
   showLastArrival(await database.readRecord(DRAIN_KEY));
 
