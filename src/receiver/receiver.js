@@ -46,24 +46,23 @@ export async function loadReceiver(core) {
     return session;
   }
 
-  async function exchangeEnvelopes() {
+  const syncTask = scope.createTask('sync_messages', async () => {
     await linkManager.getSession()?.exchangeWaitingEnvelopes();
     await linkManager.waitForLinkChanges();
-  }
+  });
 
   function syncMessages() {
+    syncTask.requestRun();
     return new Promise((resolve, reject) => {
+      const error = new AppError(
+        'no_network',
+        `sync did not finish in ${SYNC_TIMEOUT_MS} ms`,
+      );
       const cancelTimeout = scope.startTimer(
-        () =>
-          reject(
-            new AppError(
-              'no_network',
-              `sync did not finish in ${SYNC_TIMEOUT_MS} ms`,
-            ),
-          ),
+        () => reject(error),
         SYNC_TIMEOUT_MS,
       );
-      exchangeEnvelopes().then(resolve, reject).finally(cancelTimeout);
+      syncTask.waitUntilIdle().then(cancelTimeout).then(resolve);
     });
   }
 

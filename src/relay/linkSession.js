@@ -94,11 +94,13 @@ export function createLinkSession(core, link, handlers) {
     onPeerPresence,
     /** Stores and acknowledges what is waiting, without relying on the listeners. */
     async fetchWaitingEnvelopes() {
-      const client = await getClient();
-      await context.fetchChannel();
+      if (!scope.isClosed()) {
+        await context.fetchChannel();
+      }
       if (scope.isClosed()) {
         return;
       }
+      const client = await getClient();
       reader.queueDocuments(
         await client.fetchEnvelopes(link.channelId, reader.types),
       );
