@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import useAction from '../hooks/useAction';
 import useCurrentTime from '../hooks/useCurrentTime';
@@ -19,6 +19,9 @@ import TonalCard from './TonalCard';
 /** A visible receiver writes its presence every five minutes. */
 const ACTIVE_TIMEOUT_MS = 6 * MINUTE_MS;
 
+/** Below this width, at a font scale of 1, the button moves under the text. */
+const MIN_SINGLE_ROW_WIDTH = 350;
+
 /** @param {{ device: import('../types/SharerTypes').LinkedDevice }} props */
 export default function LinkedDeviceCard({ device }) {
   const { t } = useTranslation();
@@ -29,6 +32,8 @@ export default function LinkedDeviceCard({ device }) {
   const showToast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const isActive = useCurrentTime() - device.lastSeenAt < ACTIVE_TIMEOUT_MS;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_SINGLE_ROW_WIDTH;
   const deviceName = isolateText(device.name);
 
   async function unlinkDevice() {
@@ -63,22 +68,24 @@ export default function LinkedDeviceCard({ device }) {
     );
   }
 
+  const unlinkButton = (
+    <AppButton
+      mode="text"
+      label={t('linkedDevices.unlink')}
+      accessibilityLabel={t('linkedDevices.unlinkDevice', {
+        deviceName: device.name,
+      })}
+      onPress={() => setIsConfirming(true)}
+      style={isNarrow ? styles.stackedAction : styles.trailingAction}
+    />
+  );
+
   return (
     <TonalCard>
       <ListRow
         leading={<PlatformTile platform={device.platform} size={46} />}
         title={device.name}
-        trailing={
-          <AppButton
-            mode="text"
-            label={t('linkedDevices.unlink')}
-            accessibilityLabel={t('linkedDevices.unlinkDevice', {
-              deviceName: device.name,
-            })}
-            onPress={() => setIsConfirming(true)}
-            style={styles.action}
-          />
-        }>
+        trailing={!isNarrow && unlinkButton}>
         {renderStatus()}
         <SecondaryText>
           {t('linkedDevices.details', {
@@ -86,6 +93,7 @@ export default function LinkedDeviceCard({ device }) {
             date: formatDate(device.linkedAt),
           })}
         </SecondaryText>
+        {isNarrow && unlinkButton}
       </ListRow>
       <ConfirmDialog
         isOpen={isConfirming}
@@ -107,5 +115,6 @@ const styles = StyleSheet.create({
   status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   statusText: { flexShrink: 1 },
   dot: { width: 8, height: 8, borderRadius: 4 },
-  action: { maxWidth: '40%', marginHorizontal: -8 },
+  stackedAction: { alignSelf: 'flex-end', margin: -8, marginTop: 0 },
+  trailingAction: { maxWidth: '40%', marginHorizontal: -8 },
 });

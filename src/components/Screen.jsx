@@ -45,6 +45,8 @@ export default function Screen({
         {isScrollable ? (
           <KeyboardScrollView
             keyboardShouldPersistTaps="handled"
+            // With its buttons in the footer, the body needs the focus to scroll by keyboard.
+            tabIndex={footer ? 0 : undefined}
             contentContainerStyle={[
               columnStyle,
               styles.scrollContent,
