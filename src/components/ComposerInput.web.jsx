@@ -25,6 +25,11 @@ function fitHeightToText(textarea) {
   parentElement.style.minHeight = '';
 }
 
+/** A `textarea` starts with its caret before a restored draft. */
+function moveCaretToEnd(textarea) {
+  textarea.selectionStart = textarea.value.length;
+}
+
 /**
  * A field that grows with its text. Enter calls `onSubmit`, except on a touch
  * screen, whose keyboard has no Shift+Enter to break a line.
@@ -43,6 +48,7 @@ export default function ComposerInput({
   const style = useComposerInputStyle(maxLineCount);
   const textareaRef = useRef(null);
   useImperativeHandle(ref, () => textareaRef.current, []);
+  useLayoutEffect(() => moveCaretToEnd(textareaRef.current), []);
   useLayoutEffect(() => fitHeightToText(textareaRef.current), [value, width]);
 
   function handleKeyPress(event) {

@@ -10,7 +10,7 @@ export default function DiscardPrompt({ hasText }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
   usePreventRemove(hasText, ({ data }) => setBlockedAction(data.action));
-  useUnloadPrompt(hasText);
+  useUnloadPrompt(() => hasText);
   return (
     <ConfirmDialog
       isOpen={blockedAction !== null}

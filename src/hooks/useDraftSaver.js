@@ -2,6 +2,7 @@ import { useCallback, useEffect, useRef } from 'react';
 import useAction from './useAction';
 import useReceiver from './useReceiver';
 import useServices from './useServices';
+import useUnloadPrompt from './useUnloadPrompt';
 
 const DEBOUNCE_MS = 400;
 
@@ -39,6 +40,13 @@ export default function useDraftSaver({ id, draft: initialDraft }) {
       flushDraft();
     };
   }, [visibility, flushDraft]);
+
+  // An unloading page has no time to finish a write.
+  useUnloadPrompt(
+    () =>
+      typedDraftRef.current !== '' &&
+      typedDraftRef.current !== flushedDraftRef.current,
+  );
 
   function scheduleDraft(body) {
     typedDraftRef.current = body.trim() === '' ? '' : body;

@@ -41,6 +41,38 @@ test.describe('the composer', () => {
     await expect(composer).toHaveValue('你好');
   });
 
+  test('continues a draft at its end', async ({
+    linkedPair: { receiverPage: page },
+  }) => {
+    await getComposer(page).fill('Thurs');
+    await page.goBack();
+    await getRow(page, 'Draft:').click();
+    await expect(getComposer(page)).toBeFocused();
+
+    await page.keyboard.type('day');
+
+    await expect(getComposer(page)).toHaveValue('Thursday');
+  });
+
+  test('asks before a reload that would lose text', async ({
+    linkedPair: { receiverPage: page },
+  }) => {
+    // Without timers the draft stays unsaved, however slow the machine is.
+    await page.evaluate(() => {
+      window.devDevice.fakes.clock.startTimer = () => () => {};
+    });
+    await page.keyboard.type('Thursday');
+    const dialogTypes = [];
+    page.on('dialog', dialog => {
+      dialogTypes.push(dialog.type());
+      return dialog.accept();
+    });
+
+    await page.reload();
+
+    expect(dialogTypes).toEqual(['beforeunload']);
+  });
+
   test('grows to six lines and shrinks again', async ({ linkedPair }) => {
     const composer = getComposer(linkedPair.receiverPage);
 
