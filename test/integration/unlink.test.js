@@ -1,0 +1,97 @@
+import { HOUR_MS } from '../../src/utils/durations';
+import {
+  advanceTime,
+  createLinkedPair,
+  getChannelReference,
+  linkDevices,
+  listBodies,
+  readChannel,
+  waitForLinkStatus,
+  waitUntil,
+} from '../support';
+import { createIdlePair, relaySms } from './support';
+
+const UNLINK_ACTIONS = {
+  sharer: ({ sharer, channelId }) => sharer.unlinkDevice(channelId),
+  receiver: ({ receiver }) => receiver.unlinkDevice(),
+};
+
+const listSecretNames = device =>
+  Object.keys(device.fakes.secureStorage.dumpItems());
+const waitForUnlinkedChannel = channelId =>
+  waitUntil(async () => (await readChannel(channelId)).state === 'unlinked');
+
+async function waitForBothUnlinked({ sharerDevice, receiverDevice }) {
+  await waitForLinkStatus(receiverDevice.receiver, 'none');
+  await waitUntil(
+    () => sharerDevice.sharer.store.getState().devices.length === 0,
+  );
+}
+
+describe.each([
+  ['sharer', 'receiver'],
+  ['receiver', 'sharer'],
+])('when the %s unlinks', (role, peerRole) => {
+  test('it deletes its key at once, also offline', async () => {
+    const pair = await createLinkedPair();
+    pair[`${role}Device`].fakes.network.setOnline(false);
+
+    await UNLINK_ACTIONS[role](pair);
+
+    expect(listSecretNames(pair[`${role}Device`])).toEqual(['storageKey']);
+  });
+
+  test(`the ${peerRole} deletes its key, although the upload waited for a restart`, async () => {
+    const pair = await createLinkedPair();
+    const device = pair[`${role}Device`];
+    device.fakes.network.setOnline(false);
+    await UNLINK_ACTIONS[role](pair);
+    await device.restartProcess();
+
+    device.fakes.network.setOnline(true);
+
+    await waitUntil(
+      () => listSecretNames(pair[`${peerRole}Device`]).length === 1,
+    );
+    expect(listSecretNames(pair[`${peerRole}Device`])).toEqual(['storageKey']);
+  });
+
+  test(`both can link again after the ${peerRole} was offline for 25 hours`, async () => {
+    const pair = await createIdlePair();
+    await relaySms(pair, 'Before');
+    const { network } = pair[`${peerRole}Device`].fakes;
+    network.setOnline(false);
+    await UNLINK_ACTIONS[role](pair);
+    await waitForUnlinkedChannel(pair.channelId);
+    await advanceTime(25 * HOUR_MS);
+    await getChannelReference(pair.channelId).delete();
+
+    network.setOnline(true);
+    await waitForBothUnlinked(pair);
+    await linkDevices(pair.sharerDevice, pair.receiverDevice);
+
+    await relaySms(pair, 'After');
+    expect(await listBodies(pair.receiver)).toEqual(['After']);
+  });
+});
+
+test('finishes the wipe of a receiver that was killed during it', async () => {
+  const pair = await createLinkedPair();
+  const { receiverDevice } = pair;
+  const { secureStorage, storage } = receiverDevice.fakes;
+  const listLinkRows = () =>
+    Object.keys(storage.dumpRows()).filter(key =>
+      /^(links|messages)\//.test(key),
+    );
+  await relaySms(pair, 'Private');
+  jest
+    .spyOn(secureStorage, 'removeItem')
+    .mockImplementationOnce(receiverDevice.killProcess);
+  pair.receiver.unlinkDevice();
+  await waitUntil(() => !receiverDevice.isAlive());
+
+  await receiverDevice.restartProcess();
+
+  await receiverDevice.receiver.syncMessages();
+  expect(listLinkRows()).toEqual([]);
+});
