@@ -1,0 +1,128 @@
+import { REPLY_TIMEOUT_MS, RESULT_TIMEOUT_MS } from '../../src/protocol/limits';
+import {
+  advanceTime,
+  getServerTimeMs,
+  linkDevices,
+  listMessages,
+} from '../support';
+import { createFaultyDevice } from './faultyDevice';
+import { createModel } from './model';
+
+export const ADDRESS = '+12025550119';
+
+/** Delivery after the last fault takes two exchanges; the rest allow for backoff. */
+const MAX_EXCHANGE_COUNT = 12;
+
+/** Reports to the model each failure that `device` would show. */
+function watchFailures(system, device) {
+  const { messages } = device.receiver;
+  const thread = messages.openThread(messages.getConversationKey(ADDRESS));
+  thread.store.subscribe(state =>
+    state.messages
+      .filter(message => message.status === 'failed')
+      .forEach(message => system.model.recordShownFailure(device, message)),
+  );
+}
+
+/** Links one sharer to two receivers. */
+export async function createSystem() {
+  const sharerDevice = await createFaultyDevice({ platform: 'android' });
+  const receiverDevices = [
+    await createFaultyDevice({ platform: 'ios' }),
+    await createFaultyDevice({ platform: 'web' }),
+  ];
+  const system = {
+    sharerDevice,
+    receiverDevices,
+    devices: [sharerDevice, ...receiverDevices],
+    channelIds: [],
+    model: createModel(),
+  };
+  for (const device of receiverDevices) {
+    system.channelIds.push(await linkDevices(sharerDevice, device));
+    watchFailures(system, device);
+  }
+  const { sms } = sharerDevice.fakes;
+  sms.sendSms = request => {
+    system.model.recordRadioCall(request, getServerTimeMs());
+    return sms.service.sendSms(request);
+  };
+  return system;
+}
+
+export async function restartDevice(system, device) {
+  await device.restartProcess({ isStarted: false });
+  await device.runUntilKilled(() => device.runtime.start());
+  if (device.isAlive() && device.receiver) {
+    watchFailures(system, device);
+  }
+}
+
+async function endFaults(system) {
+  for (const device of system.devices) {
+    device.clearPlannedFaults();
+    if (!device.fakes.network.isOnline()) {
+      device.fakes.network.setOnline(true);
+    }
+    if (!device.isAlive()) {
+      await restartDevice(system, device);
+    }
+  }
+  await system.sharerDevice.sharer.setPaused(false);
+}
+
+/** Does what opening each receiver does, and returns their messages. */
+function exchangeEnvelopes({ receiverDevices }) {
+  return Promise.all(
+    receiverDevices.map(async ({ receiver }) => {
+      await receiver.testConnection();
+      await receiver.syncMessages();
+      return listMessages(receiver);
+    }),
+  );
+}
+
+function findViolations({ model }, messageLists) {
+  const listBodies = (messages, isMatch) =>
+    messages.filter(isMatch).map(message => message.body);
+  return {
+    ...model.findViolations(
+      messageLists.map(messages =>
+        listBodies(messages, ({ direction }) => direction === 'in'),
+      ),
+    ),
+    stillQueued: listBodies(
+      messageLists.flat(),
+      ({ status }) => status === 'queued',
+    ),
+  };
+}
+
+/** Brings every device online, lets them settle, and returns what is still wrong. */
+export async function settleSystem(system) {
+  await endFaults(system);
+  let violations;
+  for (
+    let exchangeCount = 1;
+    exchangeCount <= MAX_EXCHANGE_COUNT;
+    exchangeCount++
+  ) {
+    violations = findViolations(system, await exchangeEnvelopes(system));
+    if (violations.lost.length === 0 && violations.stillQueued.length === 0) {
+      break;
+    }
+    if (exchangeCount >= 3) {
+      await advanceTime(REPLY_TIMEOUT_MS + RESULT_TIMEOUT_MS);
+    }
+  }
+  return violations;
+}
+
+/** Starts the next schedule on the same links, with no messages. */
+export async function resetSystem(system) {
+  for (const { receiver } of system.receiverDevices) {
+    await receiver.messages.clearMessages();
+  }
+  system.sharerDevice.fakes.sms.setResultMode('delivered');
+  system.model = createModel();
+}
