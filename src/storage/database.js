@@ -1,8 +1,9 @@
 import { sha256 } from 'js-sha256';
-import { decryptText, encryptText } from '../protocol/cipher';
 import { AppError, getErrorCode } from '../utils/AppError';
 import { createEmitter } from '../utils/emitter';
+import { createRowCodec } from './rowCodec';
 import { loadStorageKey } from './storageKey';
+import { createTimeSlicer } from './timeSlicer';
 import { createTransaction } from './transaction';
 
 const KEY_HASH_LENGTH = 24;
@@ -27,7 +28,7 @@ const KEY_HASH_LENGTH = 24;
  */
 
 /**
- * @param {Pick<import('../types/ServiceTypes').Services, 'storage' | 'secureStorage' | 'logger'>} services
+ * @param {Pick<import('../types/ServiceTypes').Services, 'storage' | 'secureStorage' | 'logger' | 'clock' | 'visibility'>} services
  * @param {(problem: 'storage_failed' | 'corrupt_record') => void} onProblem
  * @returns {Promise<Database & { close: () => void }>}
  */
@@ -35,28 +36,18 @@ export async function openDatabase(services, onProblem) {
   const { storage, logger } = services;
   const storageKey = await storage.runExclusive(() => loadStorageKey(services));
   const hashingKey = sha256.hmac.array(storageKey, 'record key');
+  const rowCodec = createRowCodec(storageKey);
+  const { startSlice, yieldToUi } = createTimeSlicer(services);
   const changeEmitter = createEmitter();
 
-  function encodeRow(key, value) {
-    const { nonce, ciphertext } = encryptText({
-      key: storageKey,
-      plaintext: JSON.stringify(value),
-      associatedData: key,
-    });
-    return `${nonce}.${ciphertext}`;
-  }
+  // The plaintext of a removed record must not stay in memory.
+  changeEmitter.subscribe(changes =>
+    changes.forEach((value, key) => value === null && rowCodec.evictRow(key)),
+  );
 
   function decodeRow(key, row) {
     try {
-      const [nonce, ciphertext] = row.split('.');
-      return JSON.parse(
-        decryptText({
-          key: storageKey,
-          nonce,
-          ciphertext,
-          associatedData: key,
-        }),
-      );
+      return rowCodec.decodeRow(key, row);
     } catch {
       logger.logWarning('corrupt_record', { key });
       onProblem('corrupt_record');
@@ -75,17 +66,25 @@ export async function openDatabase(services, onProblem) {
 
   async function readRecords(keys) {
     const rows = await storage.getMany(keys).catch(throwStorageError);
-    return rows.map((row, index) =>
-      row === null ? null : decodeRow(keys[index], row),
-    );
+    // The UI had its turn while storage was reading.
+    startSlice();
+    const values = [];
+    for (const [index, row] of rows.entries()) {
+      await yieldToUi();
+      values.push(row === null ? null : decodeRow(keys[index], row));
+    }
+    return values;
   }
 
   async function commitChanges(changes) {
     const keys = [...changes.keys()];
     const removedKeys = keys.filter(key => changes.get(key) === null);
-    const rows = keys
-      .filter(key => changes.get(key) !== null)
-      .map(key => [key, encodeRow(key, changes.get(key))]);
+    const writtenKeys = keys.filter(key => changes.get(key) !== null);
+    const rows = [];
+    for (const key of writtenKeys) {
+      await yieldToUi();
+      rows.push([key, rowCodec.encodeRow(key, changes.get(key))]);
+    }
     if (rows.length > 0) {
       await storage.setMany(rows).catch(throwStorageError);
     }
@@ -98,9 +97,11 @@ export async function openDatabase(services, onProblem) {
 
   function runTransaction(callback) {
     return storage.runExclusive(async () => {
+      startSlice();
       const { transaction, changes, commitCallbacks } = createTransaction({
         readRecords,
         listKeys: storage.listKeys,
+        yieldToUi,
       });
       const result = await callback(transaction);
       if (changes.size > 0) {

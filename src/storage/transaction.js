@@ -9,14 +9,16 @@
  * @property {(key: string) => void} remove
  * @property {(prefix: string) => Promise<string[]>} listKeys Committed keys only. Slow on a phone.
  * @property {(callback: () => void) => void} afterCommit
+ * @property {() => Promise<void>} yieldToUi Await it in each round of a long computation. The lock stays held.
  */
 
 /**
  * @param {object} source
  * @param {(keys: string[]) => Promise<any[]>} source.readRecords
  * @param {(prefix: string) => Promise<string[]>} source.listKeys
+ * @param {() => Promise<void>} source.yieldToUi
  */
-export function createTransaction({ readRecords, listKeys }) {
+export function createTransaction({ readRecords, listKeys, yieldToUi }) {
   const knownValues = new Map();
   const changes = new Map();
   const commitCallbacks = new Set();
@@ -43,6 +45,7 @@ export function createTransaction({ readRecords, listKeys }) {
     remove: key => setValue(key, null),
     listKeys,
     afterCommit: callback => commitCallbacks.add(callback),
+    yieldToUi,
   };
   return { transaction, changes, commitCallbacks };
 }

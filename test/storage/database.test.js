@@ -85,3 +85,51 @@ test('hashes a record key differently on each device', async () => {
     second.database.hashKey('+12025550119'),
   );
 });
+
+test('reads what another tab wrote over a cached record', async () => {
+  const { database, services, storage } = await createFilledDatabase();
+  const silentStorage = {
+    ...storage.openConnection(),
+    publishChangedKeys: () => {},
+  };
+  const otherTab = await openDatabase(
+    { ...services, storage: silentStorage },
+    jest.fn(),
+  );
+
+  await otherTab.runTransaction(transaction => transaction.set('first', 'new'));
+
+  expect(await database.readRecord('first')).toBe('new');
+});
+
+test('reads the old record after a failed write', async () => {
+  const { database, storage } = await createFilledDatabase();
+  storage.failNextWrite();
+
+  await expect(
+    database.runTransaction(transaction => transaction.set('first', 'new')),
+  ).rejects.toThrow();
+
+  expect(await database.readRecord('first')).toEqual(RECORD);
+});
+
+test.each([
+  { isVisible: true, expectedOrder: ['timer', 'commit'] },
+  { isVisible: false, expectedOrder: ['commit'] },
+])(
+  'yields in a long transaction only while visible: $isVisible',
+  async ({ isVisible, expectedOrder }) => {
+    const { clock, database, visibility } = await createFilledDatabase();
+    const order = [];
+    visibility.setVisible(isVisible);
+
+    await database.runTransaction(transaction => {
+      clock.advanceTime(100);
+      clock.startTimer(() => order.push('timer'), 0);
+      transaction.set('second', RECORD);
+      transaction.afterCommit(() => order.push('commit'));
+    });
+
+    expect(order).toEqual(expectedOrder);
+  },
+);

@@ -44,7 +44,7 @@ export async function readCatalog(transaction) {
 }
 
 /** Like `readCatalog`, but in several short transactions. */
-export async function loadCatalog({ database, yieldToUi }) {
+export async function loadCatalog({ database, throwIfClosed }) {
   const catalog = {};
   for (const rows of splitIntoChunks(BUCKET_ROWS, BUCKETS_PER_TRANSACTION)) {
     const buckets = await database.runTransaction(({ getMany }) =>
@@ -54,7 +54,7 @@ export async function loadCatalog({ database, yieldToUi }) {
       return database.runTransaction(readCatalog);
     }
     Object.assign(catalog, ...buckets);
-    await yieldToUi();
+    throwIfClosed();
   }
   return catalog;
 }

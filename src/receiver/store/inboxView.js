@@ -24,7 +24,8 @@ const FULL_LOAD_DELAY_MS = 200;
 
 /** @param {import('./messageStore').StoreContext} context */
 export function createInboxView(context) {
-  const { database, getTimeMs, yieldToUi, scheduleTask, logFailure } = context;
+  const { database, getTimeMs, throwIfClosed, scheduleTask, logFailure } =
+    context;
   const store = createStore(() => ({
     conversations: [],
     isLoaded: false,
@@ -126,7 +127,7 @@ export function createInboxView(context) {
       ...new Set([...Object.keys(catalog), ...publishedByKey.keys()]),
     ];
     for (const chunk of splitIntoChunks(conversationKeys, RECORD_CHUNK_SIZE)) {
-      await yieldToUi();
+      throwIfClosed();
       const isSuperseded = loadNumber < loadCount && store.getState().isLoaded;
       if (isSuperseded) {
         return;

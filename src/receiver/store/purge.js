@@ -24,7 +24,7 @@ const ERASE_BATCH_SIZE = 200;
  * @param {(transaction: object) => Promise<void>} [options.onIndexUpdate]
  */
 export async function eraseMessages(
-  { database, yieldToUi },
+  { database, throwIfClosed },
   indexRow,
   { max, onIndexUpdate } = {},
 ) {
@@ -52,7 +52,7 @@ export async function eraseMessages(
   }
 
   while ((await eraseBatch()) === ERASE_BATCH_SIZE) {
-    await yieldToUi();
+    throwIfClosed();
   }
 }
 
@@ -82,7 +82,7 @@ async function raiseSummaryBound(transaction) {
 
 /** Returns false, after reading one row, when nothing is due at `serverTimeMs`. */
 export async function purgeExpiredMessages(context, serverTimeMs) {
-  const { database, yieldToUi } = context;
+  const { database, throwIfClosed } = context;
   const summary = await database.runTransaction(loadSummary);
   if (!isExpired(summary.oldestMessageAt, serverTimeMs)) {
     return false;
@@ -99,7 +99,7 @@ export async function purgeExpiredMessages(context, serverTimeMs) {
     await database.runTransaction(transaction =>
       compactConversation(transaction, conversationKey, serverTimeMs),
     );
-    await yieldToUi();
+    throwIfClosed();
   }
   await database.runTransaction(raiseSummaryBound);
   return dueKeys.length > 0;

@@ -1,15 +1,12 @@
 import { AppError, getErrorCode } from '../../utils/AppError';
 
-const TIME_SLICE_MS = 12;
-
 /**
  * Runs the store's background work.
  *
  * @typedef {object} Scheduler
  * @property {(task: () => Promise<void>, delayMs: number) => void} scheduleTask
  *   Ignores a `task` that is already scheduled.
- * @property {() => Promise<void>} yieldToUi Waits for a timer once per time slice.
- *   Rejects with `store_closed` after `stopTasks`.
+ * @property {() => void} throwIfClosed Ends a long loop with `store_closed` after `stopTasks`.
  * @property {(error: Error) => void} logFailure
  * @property {() => void} stopTasks
  */
@@ -17,7 +14,6 @@ const TIME_SLICE_MS = 12;
 /** @returns {Scheduler} */
 export function createScheduler({ clock, logger }) {
   const cancellersByTask = new Map();
-  let sliceStartMs = clock.getMonotonicMs();
   let isStopped = false;
 
   function logFailure(error) {
@@ -37,11 +33,7 @@ export function createScheduler({ clock, logger }) {
     cancellersByTask.set(task, cancelTimer);
   }
 
-  async function yieldToUi() {
-    if (clock.getMonotonicMs() - sliceStartMs >= TIME_SLICE_MS) {
-      await new Promise(resolve => clock.startTimer(resolve, 0));
-      sliceStartMs = clock.getMonotonicMs();
-    }
+  function throwIfClosed() {
     if (isStopped) {
       throw new AppError('store_closed', 'the message store has been closed');
     }
@@ -52,5 +44,5 @@ export function createScheduler({ clock, logger }) {
     cancellersByTask.forEach(cancelTimer => cancelTimer());
   }
 
-  return { scheduleTask, yieldToUi, logFailure, stopTasks };
+  return { scheduleTask, throwIfClosed, logFailure, stopTasks };
 }

@@ -96,7 +96,7 @@ function isSearchComplete(cursors, matches) {
  * @returns {() => void} Cancels the search.
  */
 export function startSearch(context, query, onProgress) {
-  const { database, getTimeMs, yieldToUi, logFailure } = context;
+  const { database, getTimeMs, throwIfClosed, logFailure } = context;
   const foldedQuery = foldSearchText(query).trim();
   const min = getExpiryPosition(getTimeMs());
   let matches = [];
@@ -130,7 +130,7 @@ export function startSearch(context, query, onProgress) {
     const indexRows = Object.keys(catalog).map(getIndexRow);
     const cursors = [];
     for (const chunk of splitIntoChunks(indexRows, ROWS_PER_TRANSACTION)) {
-      await yieldToUi();
+      throwIfClosed();
       if (isCancelled) {
         break;
       }
@@ -152,7 +152,7 @@ export function startSearch(context, query, onProgress) {
         ),
       );
       reportProgress(estimateFraction(cursors, conversationCount), false);
-      await yieldToUi();
+      throwIfClosed();
     }
   }
 

@@ -94,7 +94,7 @@ async function markClearPending(transaction) {
 }
 
 /** Stops when another transaction has completed the removal. */
-async function removeRowsInBatches({ database, yieldToUi }, prefix) {
+async function removeRowsInBatches({ database, throwIfClosed }, prefix) {
   const rows = await database.runTransaction(({ listKeys }) =>
     listKeys(prefix),
   );
@@ -109,7 +109,7 @@ async function removeRowsInBatches({ database, yieldToUi }, prefix) {
     if (!isPending || batch.length < CLEAR_BATCH_SIZE) {
       return;
     }
-    await yieldToUi();
+    throwIfClosed();
   }
 }
 

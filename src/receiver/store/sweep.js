@@ -33,7 +33,7 @@ export function isSweepDue({ sweptAt, hasPurged, serverTimeMs }) {
  * Removes the rows of one index from `orphanedRows`, one page per transaction.
  * Restarts when a commit replaces the tree, because its old pages are gone.
  */
-async function markIndex({ database, yieldToUi }, indexRow, orphanedRows) {
+async function markIndex({ database, throwIfClosed }, indexRow, orphanedRows) {
   let treePageId = null;
   let references = [];
 
@@ -58,7 +58,7 @@ async function markIndex({ database, yieldToUi }, indexRow, orphanedRows) {
   }
 
   do {
-    await yieldToUi();
+    throwIfClosed();
     await database.runTransaction(markNextPage);
   } while (references.length > 0);
 }
@@ -106,7 +106,7 @@ export async function sweepOrphanedRows(context, locateMessage, serverTimeMs) {
     [...orphanedRows],
     ROWS_PER_TRANSACTION,
   )) {
-    await context.yieldToUi();
+    context.throwIfClosed();
     await runIfTrashUnused(transaction =>
       removeOrphanedRows(transaction, chunk, locateMessage),
     );

@@ -2,6 +2,7 @@ import { createFakeClock } from '../../../dev/fakes/fakeClock';
 import { createFakeLogger } from '../../../dev/fakes/fakeLogger';
 import { createFakeSecureStorage } from '../../../dev/fakes/fakeSecureStorage';
 import { createFakeStorage } from '../../../dev/fakes/fakeStorage';
+import { createFakeVisibility } from '../../../dev/fakes/fakeVisibility';
 import { RETENTION_MS } from '../../../src/protocol/limits';
 import { createMessageStore } from '../../../src/receiver/store/messageStore';
 import { openDatabase } from '../../../src/storage/database';
@@ -73,7 +74,13 @@ export async function openHarness({
   const clock = createFakeClock();
   const logger = createFakeLogger();
   const database = await openDatabase(
-    { storage, secureStorage, logger },
+    {
+      storage,
+      secureStorage,
+      logger,
+      clock,
+      visibility: createFakeVisibility(),
+    },
     () => {},
   );
   const getTimeMs = () => time.nowMs;

@@ -1,0 +1,25 @@
+const TIME_SLICE_MS = 25;
+
+/**
+ * Keeps a long transaction from freezing the UI of a phone, which has no JIT.
+ * A hidden app never waits, because its timers can be throttled.
+ *
+ * @param {Pick<import('../types/ServiceTypes').Services, 'clock' | 'visibility'>} services
+ */
+export function createTimeSlicer({ clock, visibility }) {
+  let sliceStartMs = clock.getMonotonicMs();
+
+  function startSlice() {
+    sliceStartMs = clock.getMonotonicMs();
+  }
+
+  async function yieldToUi() {
+    const elapsedMs = clock.getMonotonicMs() - sliceStartMs;
+    if (elapsedMs >= TIME_SLICE_MS && visibility.isVisible()) {
+      await new Promise(resolve => clock.startTimer(resolve, 0));
+      startSlice();
+    }
+  }
+
+  return { startSlice, yieldToUi };
+}
