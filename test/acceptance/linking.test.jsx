@@ -7,7 +7,7 @@ import { pressButton, renderApp, renderApps } from '../support/renderApp';
 const PERMISSION_BUTTON_NAMES = [
   'Allow receiving SMS',
   'Allow sending SMS',
-  'Allow phone access',
+  'Allow Phone permission',
   'Allow contacts',
   'Allow notifications',
 ];

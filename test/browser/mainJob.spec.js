@@ -5,7 +5,7 @@ const SHORT_CODE_PATTERN = /^([0-9A-Z]{4} ){5}[0-9A-Z]{4}$/;
 const PERMISSION_BUTTON_NAMES = [
   'Allow receiving SMS',
   'Allow sending SMS',
-  'Allow phone access',
+  'Allow Phone permission',
   'Allow contacts',
   'Allow notifications',
 ];

@@ -98,7 +98,7 @@ describe('Reply', () => {
     emitResponse(notification, 'reply', 'On my way');
 
     const alert = await pair.waitForNotification({ kind: 'alert' });
-    expect(alert.title).toBe('Your text to Maya Chen wasn’t sent');
+    expect(alert.title).toBe("Your text to Maya Chen wasn't sent");
   });
 
   test('keeps a rejected text as the draft', async () => {

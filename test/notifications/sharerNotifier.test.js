@@ -11,9 +11,9 @@ async function setPermission(device, permissionName, status) {
 
 describe('revoked permission', () => {
   test.each([
-    ['receiveSms', 'New texts aren’t reaching'],
-    ['sendSms', 'Your replies can’t be sent'],
-    ['phoneState', 'can’t see your SIMs'],
+    ['receiveSms', "New texts aren't reaching"],
+    ['sendSms', "Your replies can't be sent"],
+    ['phoneState', "can't see your SIMs"],
   ])(
     'shows a persistent alert for %s',
     async (permissionName, expectedText) => {
@@ -69,7 +69,7 @@ describe('failed reply', () => {
   test('names the recipient', async () => {
     const alert = await failReply({ resultMode: 'no_service' });
 
-    expect(alert.title).toBe('Your text to Maya Chen wasn’t sent');
+    expect(alert.title).toBe("Your text to Maya Chen wasn't sent");
   });
 
   test('omits the recipient when previews are off', async () => {
@@ -78,7 +78,7 @@ describe('failed reply', () => {
       isPreviewEnabled: false,
     });
 
-    expect(alert.title).toBe('A text wasn’t sent');
+    expect(alert.title).toBe("A text wasn't sent");
   });
 
   test('distinguishes an undelivered reply from an unsent one', async () => {

@@ -123,7 +123,7 @@ describe('on a receiver', () => {
 test('runs the service for a pending unlink without a role', () => {
   const { foregroundService } = startSync({ hasPendingUnlinks: true });
 
-  expect(foregroundService.getNotification().title).toBe('Finishing unlinking');
+  expect(foregroundService.getNotification().title).toBe('Unlinking…');
 });
 
 test('stops a service that an earlier process left running', async () => {

@@ -51,7 +51,7 @@ test.each([
 test('says how to find people by name when contacts are not shared', async () => {
   await renderCompose();
 
-  expect(screen.getByText(/turn on contact sharing/)).toBeOnTheScreen();
+  expect(screen.getByText(/turn on “Share contact list”/)).toBeOnTheScreen();
 });
 
 test('uses the SIM of a suggested conversation', async () => {

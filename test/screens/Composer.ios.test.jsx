@@ -72,7 +72,9 @@ describe('sending', () => {
 
     await sendBody('Hi');
 
-    expect(await screen.findByText(/Free up storage/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/Not sent. Free up some space/),
+    ).toBeOnTheScreen();
     expect(getComposer()).toHaveDisplayValue('Hi');
   });
 

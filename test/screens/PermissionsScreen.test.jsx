@@ -91,7 +91,7 @@ test.each(['contacts', 'notifications'])(
   },
 );
 
-test('can continue without replies when phone access is blocked', async () => {
+test('can continue without replies when the Phone permission is blocked', async () => {
   const { view } = await renderPermissions({ phoneState: 'blocked' });
 
   await pressButton(view, 'Continue without replies');

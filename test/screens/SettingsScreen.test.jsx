@@ -88,7 +88,7 @@ test("points to the browser's settings for blocked notifications", async () => {
 test('warns of late alerts on an iPhone', async () => {
   const { view } = await renderSettings('receiver');
 
-  expect(await view.findByText(/alerts can be late/)).toBeOnTheScreen();
+  expect(await view.findByText(/notifications can be late/)).toBeOnTheScreen();
 });
 
 test('turns the app lock on without locking the open screen', async () => {

@@ -46,7 +46,7 @@ describe('in the Inbox', () => {
     ],
     [/^Replies can't be sent/, pair => revokePermission(pair, 'sendSms')],
     [
-      /has no SIM/,
+      /^No SIM card found/,
       pair => [1, 2].forEach(slot => pair.fakeSms.removeSim(slot)),
     ],
     [
@@ -81,7 +81,7 @@ describe('on the status screen', () => {
   test('says when the phone has no SIM', async () => {
     await renderSimPhone({ simCount: 0 });
 
-    expect(screen.getByText('No SIM found')).toBeOnTheScreen();
+    expect(screen.getByText('No SIM card found')).toBeOnTheScreen();
   });
 
   test('shows the battery level and that it is charging', async () => {
