@@ -1,5 +1,4 @@
-import 'react-native-get-random-values';
-import 'intl-pluralrules';
+import './src/platform/polyfills';
 import { registerRootComponent } from 'expo';
 import App from './src/App';
 import { registerHeadlessTask } from './src/platform/headlessTask';

@@ -1,6 +1,7 @@
 const ES_MODULE_PACKAGES = [
   '@devvie',
   '@expo',
+  '@formatjs',
   '@material',
   '@noble',
   '@pchmn',

@@ -1,3 +1,4 @@
+import { registerRootComponent } from 'expo';
 import { create } from 'zustand';
 import App from '../src/App';
 
@@ -8,6 +9,11 @@ export function remountApp() {
   useMountCount.setState(mountCount => mountCount + 1);
 }
 
-export default function DevApp({ runtime }) {
+function DevApp({ runtime }) {
   return <App key={useMountCount()} runtime={runtime} />;
+}
+
+export function startDevApp(runtime) {
+  runtime.start();
+  registerRootComponent(() => <DevApp runtime={runtime} />);
 }

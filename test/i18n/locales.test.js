@@ -190,19 +190,21 @@ test.each(RIGHT_TO_LEFT_CODES)(
 );
 
 describe('plurals with the polyfill, as on Hermes', () => {
-  const NativePluralRules = Intl.PluralRules;
+  const { Locale: NativeLocale, PluralRules: NativePluralRules } = Intl;
 
   beforeAll(async () => {
     delete Intl.PluralRules;
-    await import('intl-pluralrules');
+    delete Intl.Locale;
+    await import('../../src/platform/polyfills');
   });
 
   afterAll(() => {
     Intl.PluralRules = NativePluralRules;
+    Intl.Locale = NativeLocale;
   });
 
   test('the polyfill replaces the missing Intl.PluralRules', () => {
-    expect(Intl.PluralRules.polyfill).toBe(true);
+    expect(Intl.PluralRules.polyfilled).toBe(true);
   });
 
   test.each([
@@ -215,6 +217,7 @@ describe('plurals with the polyfill, as on Hermes', () => {
     ['ar', 99, 'قبل 99 يومًا'],
     ['ar', 100, 'قبل 100 يوم'],
     ['ar', 103, 'قبل 103 أيام'],
+    ['ar', 1003, 'قبل 1003 أيام'],
     ['es', 1, 'hace 1 día'],
     ['es', 2, 'hace 2 días'],
     ['zh', 1, '1 天前'],
@@ -224,8 +227,8 @@ describe('plurals with the polyfill, as on Hermes', () => {
     expect(i18n.t('time.daysAgo', { count })).toBe(expectedText);
   });
 
-  test.each(TRANSLATED_CODES)('%s matches ICU for counts below 1000', code => {
-    const counts = Array.from({ length: 1000 }, (_, count) => count);
+  test.each(LANGUAGES)('$code selects the same forms as ICU', ({ code }) => {
+    const counts = [...Array(2200).keys(), 30_011, 1_000_000, 1_000_003];
     const listCategories = rules => counts.map(count => rules.select(count));
 
     expect(listCategories(new Intl.PluralRules(code))).toEqual(
