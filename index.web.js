@@ -14,4 +14,4 @@ function Root() {
 }
 
 registerRootComponent(Root);
-registerServiceWorker(runtime.services);
+registerServiceWorker(runtime);

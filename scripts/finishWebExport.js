@@ -70,7 +70,6 @@ async function finishWebExport({
     minify: true,
     sourcemap: 'external',
     target: 'es2022',
-    resolveExtensions: ['.web.js', '.js', '.json'],
     define: {
       'process.env': JSON.stringify(workerEnvironment),
       'process.env.NODE_ENV': '"production"',

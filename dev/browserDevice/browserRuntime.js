@@ -92,7 +92,7 @@ export function createBrowserRuntime(device) {
   if (isFramed) {
     connectToDevPage(window.devDevice);
   } else if (device.platform === 'web') {
-    registerServiceWorker(runtime.services);
+    registerServiceWorker(runtime);
   }
   return runtime;
 }

@@ -1,7 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import useIsMotionReduced from '../hooks/useIsMotionReduced';
+import useReceiverPreload from '../hooks/useReceiverPreload';
 import useReceiverState from '../hooks/useReceiverState';
 import useRoleScreens from '../hooks/useRoleScreens';
+import useRuntimeState from '../hooks/useRuntimeState';
 import useServices from '../hooks/useServices';
 import useSharer from '../hooks/useSharer';
 import useSharerState from '../hooks/useSharerState';
@@ -11,8 +13,6 @@ import LinkCheckScreen from '../screens/LinkCheckScreen';
 import LinkPasteScreen from '../screens/LinkPasteScreen';
 import LinkScanScreen from '../screens/LinkScanScreen';
 import RoleChoiceScreen from '../screens/RoleChoiceScreen';
-import SettingsScreen from '../screens/SettingsScreen';
-import LoadingState from './LoadingState';
 
 const Stack = createNativeStackNavigator();
 
@@ -23,7 +23,6 @@ const COMMON_SCREENS = {
   LinkPaste: LinkPasteScreen,
   LinkScan: LinkScanScreen,
   RoleChoice: RoleChoiceScreen,
-  Settings: SettingsScreen,
 };
 
 /** Returns the routes that exist in `stage`. The stack opens on the first. */
@@ -64,8 +63,12 @@ function getRouteNames({ stage, platform, hasDevices }) {
 }
 
 function useStage() {
+  const status = useRuntimeState(state => state.status);
   const sharer = useSharer();
   const linkStatus = useReceiverState(state => state.link.status);
+  if (status === 'role_deferred') {
+    return 'link_none';
+  }
   if (sharer) {
     return 'sharer';
   }
@@ -78,12 +81,9 @@ export default function AppNavigator() {
   const { platform } = useServices().device;
   const hasDevices = useSharerState(state => state.devices.length > 0);
   const isMotionReduced = useIsMotionReduced();
-  const roleScreens = useRoleScreens(stage);
-  if (!roleScreens) {
-    return <LoadingState />;
-  }
+  const { Layout, screens } = useRoleScreens(stage);
+  useReceiverPreload();
 
-  const { Layout, screens } = roleScreens;
   return (
     <Stack.Navigator
       layout={Layout && (layoutProps => <Layout {...layoutProps} />)}

@@ -8,5 +8,8 @@ export default function RuntimeGate({ children }) {
   if (status === 'loading') {
     return <LoadingState />;
   }
-  return status === 'ready' ? children : <StartupErrorScreen status={status} />;
+  if (status === 'ready' || status === 'role_deferred') {
+    return children;
+  }
+  return <StartupErrorScreen status={status} />;
 }

@@ -1,13 +1,13 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import useReceiver from './useReceiver';
+import useRuntime from './useRuntime';
 import useServices from './useServices';
 
 /** Submits one link code at a time. `error` describes the last failure to the user. */
 export default function useLinkAttempt() {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const receiver = useReceiver();
+  const runtime = useRuntime();
   const [isLinking, setIsLinking] = useState(false);
   const [errorReason, setErrorReason] = useState(null);
   // A scanner reports several frames before `isLinking` has rendered.
@@ -21,6 +21,7 @@ export default function useLinkAttempt() {
     setIsLinking(true);
     setErrorReason(null);
     try {
+      const receiver = await runtime.loadReceiver();
       await receiver.linkWithCode(text);
       haptics.playSuccess();
     } catch (linkError) {

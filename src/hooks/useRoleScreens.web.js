@@ -1,31 +1,15 @@
-import { useEffect, useState } from 'react';
+import { getRoleChunk } from '../runtime/roleLoader.web';
 
 const NO_SCREENS = { screens: {} };
 
-const LOADERS_BY_STAGE = {
-  link_active: () => import('../screens/messagingScreens'),
-  sharer: () => import('../screens/sharerScreens'),
-};
-
-/**
- * Loads the screens of `stage` on demand, which keeps them out of the first
- * bundle, and returns null meanwhile. `React.lazy` would hold its fallback for
- * 300 ms on every start, even with a cached chunk.
- */
+/** Returns the screens of `stage`. The runtime has loaded them with the role. */
 export default function useRoleScreens(stage) {
-  const loadChunk = LOADERS_BY_STAGE[stage];
-  const [chunksByStage, setChunksByStage] = useState({});
-  const [loadError, setLoadError] = useState(null);
-
-  useEffect(() => {
-    loadChunk?.().then(
-      chunk => setChunksByStage(chunks => ({ ...chunks, [stage]: chunk })),
-      setLoadError,
-    );
-  }, [stage, loadChunk]);
-
-  if (loadError) {
-    throw loadError;
+  switch (stage) {
+    case 'link_active':
+      return getRoleChunk().messagingScreens;
+    case 'sharer':
+      return getRoleChunk().sharerScreens;
+    default:
+      return NO_SCREENS;
   }
-  return loadChunk ? (chunksByStage[stage] ?? null) : NO_SCREENS;
 }

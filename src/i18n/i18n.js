@@ -5,6 +5,7 @@ import englishTranslation from './locales/en.json';
 
 /** Each `import()` becomes a separate chunk of the web bundle. */
 const TRANSLATION_LOADERS = {
+  en: async () => ({ default: englishTranslation }),
   ur: () => import('./locales/ur.json'),
   ar: () => import('./locales/ar.json'),
   hi: () => import('./locales/hi.json'),
@@ -12,7 +13,7 @@ const TRANSLATION_LOADERS = {
   zh: () => import('./locales/zh.json'),
 };
 
-async function loadTranslation(languageCode) {
+export async function loadTranslation(languageCode) {
   const { default: translation } = await TRANSLATION_LOADERS[languageCode]();
   return translation;
 }

@@ -7,9 +7,10 @@ const SERVICE_WORKER_URL = '/service-worker.js';
  * Registers the service worker. An update downloads in the background and
  * takes effect on the next page load, so it never interrupts typing.
  *
- * @param {import('../types/ServiceTypes').Services} services
+ * @param {import('../types/RuntimeTypes').Runtime} runtime
  */
-export async function registerServiceWorker({ logger, network, visibility }) {
+export async function registerServiceWorker(runtime) {
+  const { logger, network, visibility } = runtime.services;
   const { serviceWorker } = navigator;
   const logFailure = error =>
     logger.logWarning('service_worker_failed', { code: getErrorCode(error) });
@@ -22,6 +23,8 @@ export async function registerServiceWorker({ logger, network, visibility }) {
       );
       installedRegistration.waiting.postMessage({ type: ACTIVATE_UPDATE });
     }
+    // Installing downloads every file, which must not delay the first screen.
+    await runtime.start();
     const registration = await serviceWorker.register(SERVICE_WORKER_URL);
     visibility.onChange(isVisible => {
       if (isVisible && network.isOnline()) {

@@ -1,6 +1,7 @@
 import { getLinkErrorReason } from '../relay/linkErrors';
 import { AppError } from '../utils/AppError';
-import { createLinkRecord, isLinked, LINK_KEY, NO_LINK } from './linkRecord';
+import { LINK_KEY } from './linkKey';
+import { createLinkRecord, isLinked, NO_LINK } from './linkRecord';
 import { createReceiverSession } from './receiverSession';
 import { HANDSHAKE_KEY_NAME, redeemLinkCode } from './redeemLinkCode';
 

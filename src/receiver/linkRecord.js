@@ -1,7 +1,6 @@
 import { deriveCheckNumber } from '../protocol/keys';
 import { createLinkStorage } from '../relay/linkStorage';
-
-export const LINK_KEY = 'receiver/link';
+import { LINK_KEY } from './linkKey';
 
 /**
  * @typedef {object} LinkRecord

@@ -3,7 +3,8 @@ import { AppError, getErrorCode } from '../utils/AppError';
 /** @typedef {ReturnType<typeof startConnection>} Connection */
 
 /**
- * Signs in with backoff, and keeps Firestore's streams alive on a phone.
+ * Keeps Firestore's streams alive on a phone. `startSignIn` loads Firebase and
+ * signs in with backoff.
  *
  * @param {Pick<import('../types/RuntimeTypes').Core, 'scope' | 'serverClock' | 'services'>} core
  * @param {(isOffline: boolean) => void} onOfflineChange
@@ -52,7 +53,7 @@ export function startConnection(
     return pendingSignIn;
   }
 
-  scope.createTask('sign_in', signIn).requestRun();
+  const signInTask = scope.createTask('sign_in', signIn);
   scope.addCleanup(network.onChange(reportStatus));
   reportStatus();
 
@@ -74,5 +75,5 @@ export function startConnection(
     );
   }
 
-  return { signIn };
+  return { signIn, startSignIn: signInTask.requestRun };
 }

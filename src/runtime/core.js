@@ -1,13 +1,12 @@
 import { startConnection } from '../relay/connection';
 import { loadServerClock } from '../relay/serverClock';
-import { startUnlinkOutbox } from '../relay/unlinkOutbox';
 import { openDatabase } from '../storage/database';
 import { loadSettings } from './settings';
 
 /**
  * Opens what both roles need, and reports its condition to `store`.
  *
- * @returns {Promise<import('../types/RuntimeTypes').Core>}
+ * @returns {Promise<Omit<import('../types/RuntimeTypes').Core, 'unlinkOutbox'>>}
  */
 export async function openCore({ services, store }, scope) {
   const database = await openDatabase(services, storageProblem =>
@@ -23,10 +22,6 @@ export async function openCore({ services, store }, scope) {
     { scope, serverClock, services },
     isOffline => store.setState({ isOffline }),
   );
-  const unlinkOutbox = await startUnlinkOutbox(
-    { scope, database, connection },
-    hasPendingUnlinks => store.setState({ hasPendingUnlinks }),
-  );
   return {
     services,
     scope,
@@ -34,6 +29,5 @@ export async function openCore({ services, store }, scope) {
     settings,
     serverClock,
     connection,
-    unlinkOutbox,
   };
 }

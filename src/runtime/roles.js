@@ -3,13 +3,13 @@ import { startSharerNotifier } from '../notifications/sharerNotifier';
 import { loadReceiver } from '../receiver/receiver';
 import { loadSharer } from '../sharer/sharer';
 
-export const NO_ROLE = { sharer: null, receiver: null, notifier: null };
+export { startUnlinkOutbox } from '../relay/unlinkOutbox';
 
 async function startSharerRole(runtime, core) {
   const { sharer, startRelaying } = await loadSharer(core);
   core.scope.addCleanup(startSharerNotifier({ runtime, sharer }).stop);
   startRelaying();
-  return { ...NO_ROLE, sharer };
+  return { sharer };
 }
 
 async function startReceiverRole(runtime, core) {
@@ -17,13 +17,13 @@ async function startReceiverRole(runtime, core) {
   const notifier = startReceiverNotifier({ runtime, receiver });
   core.scope.addCleanup(notifier.stop);
   startReceiving();
-  return { ...NO_ROLE, receiver, notifier };
+  return { receiver, notifier };
 }
 
 /** Runs `role` until `core.scope` closes. Returns its part of the runtime's state. */
 export async function startRole(role, runtime, core) {
   if (role === null) {
-    return NO_ROLE;
+    return {};
   }
   return role === 'sharer'
     ? startSharerRole(runtime, core)

@@ -6,11 +6,17 @@ import { createScope } from '../utils/scope';
 import { openCore } from './core';
 import { eraseDevice } from './eraseDevice';
 import { startForegroundServiceSync } from './foregroundServiceSync';
-import { NO_ROLE, startRole } from './roles';
+import { createLanguageSetter } from './language';
+import { canDeferRoles, loadRoles } from './roleLoader';
 import { DEFAULT_SETTINGS, saveSettings } from './settings';
 
 /** Start-up failures that another try can't fix. */
 const FINAL_ERROR_REASONS = ['key_missing', 'unsupported_format'];
+
+/** Start-up failures with a status of their own. Any other is `storage_failed`. */
+const STATUS_ERROR_REASONS = [...FINAL_ERROR_REASONS, 'load_failed'];
+
+const NO_ROLE = { sharer: null, receiver: null, notifier: null };
 
 /** @type {import('../types/RuntimeTypes').RuntimeState} */
 const INITIAL_STATE = {
@@ -31,33 +37,58 @@ export function createRuntime(services) {
   const i18n = createI18n();
   const roleMutex = new Mutex();
   let rootScope = null;
+  let startTask = null;
   let firstStartAttempt = null;
+  let deferredStart = null;
+  let setLanguage = null;
   let core = null;
   let roleScope = null;
-  let languageChange = null;
 
-  async function applySettings(settings) {
+  function applySettings(settings) {
     store.setState({ settings });
-    const language = resolveLanguage(
-      settings.language,
-      services.locale.getLanguageTags(),
+    return setLanguage(
+      resolveLanguage(settings.language, services.locale.getLanguageTags()),
     );
-    if (language !== languageChange?.language) {
-      languageChange = { language, result: i18n.changeLanguage(language) };
-    }
-    await languageChange.result;
   }
 
-  function switchRole(role) {
+  async function switchRole(role) {
+    const { startRole } = await loadRoles();
     roleScope?.close();
     roleScope = core.scope.createChild();
-    return startRole(role, runtime, { ...core, scope: roleScope });
+    const roleCore = { ...core, scope: roleScope };
+    return { ...NO_ROLE, ...(await startRole(role, runtime, roleCore)) };
+  }
+
+  /** Shows the first screen, and resolves when `loadReceiver` has the role's code. */
+  async function deferStart() {
+    await applySettings(core.settings.getState());
+    await new Promise(resume => {
+      const task = core.scope.createTask('load_receiver', runtime.loadReceiver);
+      deferredStart = { task, resume };
+      store.setState({ status: 'role_deferred' });
+    });
+  }
+
+  /** The roles and Firebase download in parallel. */
+  function loadRolesAndSignIn() {
+    const roles = loadRoles();
+    core.connection.startSignIn();
+    return roles;
   }
 
   async function loadState(scope) {
     core = await openCore(runtime, scope);
     scope.addCleanup(core.settings.subscribe(applySettings));
-    await applySettings(core.settings.getState());
+    if (await canDeferRoles(core)) {
+      await deferStart();
+    }
+    const [{ startUnlinkOutbox }] = await Promise.all([
+      loadRolesAndSignIn(),
+      applySettings(core.settings.getState()),
+    ]);
+    core.unlinkOutbox = await startUnlinkOutbox(core, hasPendingUnlinks =>
+      store.setState({ hasPendingUnlinks }),
+    );
     const roleState = await switchRole(core.settings.getState().role);
     if (scope.isClosed()) {
       return;
@@ -75,9 +106,9 @@ export function createRuntime(services) {
     } catch (error) {
       scope.close();
       await applySettings(store.getState().settings);
-      const isFinal = FINAL_ERROR_REASONS.includes(error.reason);
-      store.setState({ status: isFinal ? error.reason : 'storage_failed' });
-      if (!isFinal) {
+      const hasStatus = STATUS_ERROR_REASONS.includes(error.reason);
+      store.setState({ status: hasStatus ? error.reason : 'storage_failed' });
+      if (!FINAL_ERROR_REASONS.includes(error.reason)) {
         throw error;
       }
     }
@@ -90,11 +121,22 @@ export function createRuntime(services) {
     start() {
       firstStartAttempt ??= new Promise(resolve => {
         rootScope = createScope(services);
-        rootScope
-          .createTask('start_runtime', () => attemptStart().finally(resolve))
-          .requestRun();
+        setLanguage = createLanguageSetter(i18n, rootScope);
+        startTask = rootScope.createTask('start_runtime', () =>
+          attemptStart().finally(resolve),
+        );
+        startTask.requestRun();
       });
       return firstStartAttempt;
+    },
+    preloadReceiver: () => deferredStart.task.requestRun(),
+    async loadReceiver() {
+      if (store.getState().status === 'role_deferred') {
+        await loadRolesAndSignIn();
+        deferredStart.resume();
+        await startTask.waitUntilIdle();
+      }
+      return store.getState().receiver;
     },
     stop() {
       rootScope?.close();

@@ -8,6 +8,7 @@ import useAction from '../hooks/useAction';
 import useRuntime from '../hooks/useRuntime';
 
 const ICONS_BY_STATUS = {
+  load_failed: 'cloud-off-outline',
   storage_failed: 'database-alert-outline',
   key_missing: 'key-alert-outline',
   unsupported_format: 'update',

@@ -3,6 +3,7 @@ import ComposeScreen from './ComposeScreen';
 import ConversationScreen from './ConversationScreen';
 import InboxScreen from './InboxScreen';
 import SearchScreen from './SearchScreen';
+import SettingsScreen from './SettingsScreen';
 import SimPhoneScreen from './SimPhoneScreen';
 
 export { default as Layout } from '../components/InboxLayout';
@@ -13,5 +14,6 @@ export const screens = {
   Conversation: ConversationScreen,
   Inbox: InboxScreen,
   Search: SearchScreen,
+  Settings: SettingsScreen,
   SimPhone: SimPhoneScreen,
 };

@@ -5,6 +5,8 @@ const path = require('node:path');
 const { DIST_DIRECTORY, PLATFORMS } = require('../../scripts/buildPaths');
 const { checkWebStart } = require('./checkWebStart');
 
+const MAX_INITIAL_SCRIPT_KILOBYTES = 440;
+
 /** Metro writes a source path from the root, and esbuild relative to the map. */
 const DEV_SOURCE_PATTERN = /^(\.\.\/)*\/?(dev|test)\//;
 const APP_SOURCE_PATTERN = /^(\.\.\/)*\/?src\/runtime\/runtime\.js$/;
@@ -46,8 +48,13 @@ function checkPlatform(platform) {
 
 async function checkBundles() {
   PLATFORMS.forEach(checkPlatform);
-  await checkWebStart(path.join(DIST_DIRECTORY, 'web'));
+  const kilobytes = await checkWebStart(path.join(DIST_DIRECTORY, 'web'));
   console.log('web: starts under its policy and calls no third party');
+  assert.ok(
+    kilobytes <= MAX_INITIAL_SCRIPT_KILOBYTES,
+    `the first screen loads ${kilobytes} kB of gzipped script; expected at most ${MAX_INITIAL_SCRIPT_KILOBYTES}`,
+  );
+  console.log(`web: the first screen loads ${kilobytes} kB of gzipped script`);
 }
 
 checkBundles().catch(error => {

@@ -6,6 +6,7 @@ const path = require('node:path');
 const { chromium } = require('@playwright/test');
 const sirv = require('sirv');
 const { getLaunchOptions } = require('../browser/support/chromium');
+const { recordInitialScripts } = require('./initialScripts');
 
 const TIMEOUT_MS = 60_000;
 const FIREBASE_URL_PATTERN =
@@ -78,7 +79,10 @@ async function loadLinkPaste(page, origin) {
   await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
 }
 
-/** Opens the production web build in Chromium, with every other host blocked. */
+/**
+ * Opens the production web build in Chromium, with every other host blocked.
+ * Returns the gzipped kilobytes of script requested before the first screen.
+ */
 async function checkWebStart(webDirectory) {
   const browser = await chromium.launch({
     ...getLaunchOptions(),
@@ -90,10 +94,12 @@ async function checkWebStart(webDirectory) {
     const page = await browser.newPage({ locale: 'en-US' });
     page.setDefaultTimeout(TIMEOUT_MS);
     const problems = await recordProblems(page, origin);
+    const measureKilobytes = await recordInitialScripts(page, webDirectory);
     await loadLinkPaste(page, origin).catch(error =>
       problems.push(error.message),
     );
     assert.ok(problems.length === 0, problems.join('\n'));
+    return await measureKilobytes();
   } finally {
     await browser.close();
     server.close();

@@ -1,0 +1,33 @@
+import { LINK_KEY } from '../receiver/linkKey';
+import { AppError } from '../utils/AppError';
+
+let roleChunk = null;
+
+/**
+ * A browser that has never been linked opens on Link Paste, which needs neither
+ * the role chunk nor Firebase until a code is submitted.
+ *
+ * @param {Pick<import('../types/RuntimeTypes').Core, 'database' | 'services'>} core
+ */
+export async function canDeferRoles({ database, services }) {
+  return (
+    roleChunk === null &&
+    services.device.platform === 'web' &&
+    (await database.readRecord(LINK_KEY)) === null
+  );
+}
+
+/** @throws {AppError} `load_failed`. The next call requests the chunk again. */
+export async function loadRoles() {
+  try {
+    roleChunk = await import('../roleChunk.web');
+    return roleChunk;
+  } catch (cause) {
+    throw new AppError('load_failed', 'the role chunk did not load', { cause });
+  }
+}
+
+/** Returns null until `loadRoles` has resolved. */
+export function getRoleChunk() {
+  return roleChunk;
+}
