@@ -34,7 +34,6 @@ jest.mock('react-native-device-info', () =>
   ),
 );
 jest.mock('expo-contacts', () => ({}));
-jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   getLastNotificationResponse: () => null,

@@ -1,61 +1,60 @@
-import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
 import { getBundleId } from 'react-native-device-info';
-import { SmsModule } from '../../modules/sms';
+import { SmsModule, SystemSettingsModule } from '../../modules/sms';
 
 const ANDROID_8_API_LEVEL = 26;
 const ANDROID_11_API_LEVEL = 30;
-const FLAG_ACTIVITY_NEW_TASK = 0x10000000;
 
 /** Returns the intent that opens `page`, or null when that is the app's own settings page. */
 async function getAndroidIntent(page) {
   const packageName = getBundleId();
-  const data = `package:${packageName}`;
+  const dataUri = `package:${packageName}`;
   switch (page) {
     case 'notifications':
       return Platform.Version >= ANDROID_8_API_LEVEL
         ? {
-            action: ActivityAction.APP_NOTIFICATION_SETTINGS,
-            extra: { 'android.provider.extra.APP_PACKAGE': packageName },
+            action: 'android.settings.APP_NOTIFICATION_SETTINGS',
+            extras: { 'android.provider.extra.APP_PACKAGE': packageName },
           }
         : null;
     case 'dateTime':
-      return { action: ActivityAction.DATE_SETTINGS };
+      return { action: 'android.settings.DATE_SETTINGS' };
     case 'security':
-      return { action: ActivityAction.SECURITY_SETTINGS };
+      return { action: 'android.settings.SECURITY_SETTINGS' };
     case 'battery':
       // The request dialog closes at once for an app that is already exempt.
       return (await SmsModule.getSystemStatus()).isBatteryOptimized
-        ? { action: ActivityAction.REQUEST_IGNORE_BATTERY_OPTIMIZATIONS, data }
-        : { action: ActivityAction.IGNORE_BATTERY_OPTIMIZATION_SETTINGS };
+        ? {
+            action: 'android.settings.REQUEST_IGNORE_BATTERY_OPTIMIZATIONS',
+            dataUri,
+          }
+        : { action: 'android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS' };
     case 'hibernation':
       return Platform.Version === ANDROID_11_API_LEVEL
-        ? { action: 'android.intent.action.AUTO_REVOKE_PERMISSIONS', data }
+        ? { action: 'android.intent.action.AUTO_REVOKE_PERMISSIONS', dataUri }
         : null;
-    case 'messagingApp':
-      return {
-        action: 'android.intent.action.MAIN',
-        category: 'android.intent.category.APP_MESSAGING',
-        flags: FLAG_ACTIVITY_NEW_TASK,
-      };
     default:
       return null;
   }
 }
 
-async function openPage(page) {
-  const intent =
-    Platform.OS === 'android' ? await getAndroidIntent(page) : null;
-  if (intent === null) {
-    await openSettings();
-    return;
+async function openAndroidPage(page) {
+  if (page === 'messagingApp') {
+    return SystemSettingsModule.openMessagingApp();
   }
-  const { action, ...parameters } = intent;
-  await startActivityAsync(action, parameters);
+  const intent = await getAndroidIntent(page);
+  if (intent === null) {
+    return openSettings();
+  }
+  const { action, dataUri = null, extras = {} } = intent;
+  return SystemSettingsModule.startActivity(action, dataUri, extras);
 }
 
 /** @returns {import('../types/ServiceTypes').Services['systemSettings']} */
 export function createSystemSettingsService() {
-  return { openPage };
+  return {
+    openPage: page =>
+      Platform.OS === 'android' ? openAndroidPage(page) : openSettings(),
+  };
 }

@@ -207,6 +207,7 @@ describe('SMS module', () => {
       'app.textferry.sms.AndroidPermissionsModule',
       'app.textferry.sms.ForegroundServiceModule',
       'app.textferry.sms.SmsModule',
+      'app.textferry.sms.SystemSettingsModule',
     ]);
   });
 

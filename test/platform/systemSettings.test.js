@@ -1,26 +1,19 @@
-import { startActivityAsync } from 'expo-intent-launcher';
 import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
-import { SmsModule } from '../../modules/sms';
+import { SmsModule, SystemSettingsModule } from '../../modules/sms';
 import { createSystemSettingsService } from '../../src/platform/systemSettings';
 
 jest.mock('expo', () => ({
   requireOptionalNativeModule:
     jest.requireActual('./kotlinSource').createNativeModuleMock,
 }));
-jest.mock('expo-intent-launcher', () => ({
-  ActivityAction: new Proxy(
-    {},
-    { get: (_target, name) => `android.settings.${name}` },
-  ),
-  startActivityAsync: jest.fn(),
-}));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('react-native-device-info', () => ({
   getBundleId: () => 'app.textferry',
 }));
 
-const data = 'package:app.textferry';
+const PACKAGE_URI = 'package:app.textferry';
+const { openMessagingApp, startActivity } = SystemSettingsModule;
 
 function openPage(page, { apiLevel = 36, isBatteryOptimized = true } = {}) {
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
@@ -31,34 +24,38 @@ function openPage(page, { apiLevel = 36, isBatteryOptimized = true } = {}) {
 beforeEach(() => jest.clearAllMocks());
 
 test.each([
-  ['dateTime', 'android.settings.DATE_SETTINGS', {}],
-  ['security', 'android.settings.SECURITY_SETTINGS', {}],
+  ['dateTime', 'android.settings.DATE_SETTINGS', null, {}],
+  ['security', 'android.settings.SECURITY_SETTINGS', null, {}],
   [
     'battery',
     'android.settings.REQUEST_IGNORE_BATTERY_OPTIMIZATIONS',
-    { data },
+    PACKAGE_URI,
+    {},
   ],
   [
     'notifications',
     'android.settings.APP_NOTIFICATION_SETTINGS',
-    { extra: { 'android.provider.extra.APP_PACKAGE': 'app.textferry' } },
+    null,
+    { 'android.provider.extra.APP_PACKAGE': 'app.textferry' },
   ],
-  [
-    'messagingApp',
-    'android.intent.action.MAIN',
-    { category: 'android.intent.category.APP_MESSAGING', flags: 0x10000000 },
-  ],
-])('opens %s with %s', async (page, action, parameters) => {
+])('opens %s with %s', async (page, action, dataUri, extras) => {
   await openPage(page);
 
-  expect(startActivityAsync).toHaveBeenCalledWith(action, parameters);
+  expect(startActivity).toHaveBeenCalledWith(action, dataUri, extras);
+});
+
+test('opens the messaging app', async () => {
+  await openPage('messagingApp');
+
+  expect(openMessagingApp).toHaveBeenCalledTimes(1);
 });
 
 test('opens the battery list when the app is already exempt', async () => {
   await openPage('battery', { isBatteryOptimized: false });
 
-  expect(startActivityAsync).toHaveBeenCalledWith(
+  expect(startActivity).toHaveBeenCalledWith(
     'android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS',
+    null,
     {},
   );
 });
@@ -66,9 +63,10 @@ test('opens the battery list when the app is already exempt', async () => {
 test('opens the auto-revoke page for hibernation on Android 11', async () => {
   await openPage('hibernation', { apiLevel: 30 });
 
-  expect(startActivityAsync).toHaveBeenCalledWith(
+  expect(startActivity).toHaveBeenCalledWith(
     'android.intent.action.AUTO_REVOKE_PERMISSIONS',
-    { data },
+    PACKAGE_URI,
+    {},
   );
 });
 
@@ -80,4 +78,12 @@ test.each([
   await openPage(page, { apiLevel });
 
   expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('rejects when the phone lacks the page', async () => {
+  startActivity.mockRejectedValueOnce(new Error('ActivityNotFoundException'));
+
+  await expect(openPage('security')).rejects.toThrow(
+    'ActivityNotFoundException',
+  );
 });
