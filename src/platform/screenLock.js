@@ -11,6 +11,11 @@ async function isAvailable() {
 }
 
 async function authenticateUser(promptMessage) {
+  // The library refuses every prompt while an earlier one is unanswered. One
+  // whose activity was destroyed stays so for as long as the process lives.
+  if (Platform.OS === 'android') {
+    await LocalAuthentication.cancelAuthenticate();
+  }
   const result = await LocalAuthentication.authenticateAsync({ promptMessage });
   return result.success;
 }

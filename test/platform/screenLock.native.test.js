@@ -10,6 +10,7 @@ import { createScreenLockService } from '../../src/platform/screenLock';
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: jest.requireActual('expo-local-authentication').SecurityLevel,
   authenticateAsync: jest.fn(),
+  cancelAuthenticate: jest.fn(),
   getEnrolledLevelAsync: jest.fn(),
 }));
 jest.mock('expo-screen-capture');
