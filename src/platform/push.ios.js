@@ -4,11 +4,11 @@ import { createDispatcher } from '../notifications/dispatcher';
 
 export const SYNC_TASK_NAME = 'syncMessages';
 
-/** The shortest interval that iOS accepts. It usually runs the task far less often. */
+/** The library's minimum. iOS usually runs the task far less often. */
 const MINIMUM_INTERVAL_MINUTES = 15;
 
 /**
- * The iPhone app has no push token and is woken by background refresh. Call
+ * The iPhone app has no push token and is woken by a `BGProcessingTask`. Call
  * this while the entry file loads, as `defineTask` requires.
  *
  * @returns {import('../types/NotificationTypes').PushService}
