@@ -18,11 +18,12 @@ export function createEnvelopeHandler({
   async function storeInboundMessages(transaction, envelopes) {
     const newMessages = await messages.addMessages(
       transaction,
-      envelopes.map(createInboundEntry),
+      await transaction.mapInSlices(envelopes, createInboundEntry),
     );
     await readSync.applyToNewMessages(transaction, newMessages);
-    const storedMessages = await Promise.all(
-      newMessages.map(({ id }) => messages.getMessage(transaction, id)),
+    const storedMessages = await transaction.mapInSlices(
+      newMessages,
+      ({ id }) => messages.getMessage(transaction, id),
     );
     const unreadMessages = storedMessages.filter(
       message => message?.read === false,

@@ -1,8 +1,8 @@
 import { ENVELOPE_TYPES, openEnvelope, PEER_ROLES } from '../protocol/envelope';
 import { addToRanges, isInRanges } from '../protocol/ranges';
 
-/** Bounds how long one transaction blocks the UI on a phone. */
-const BATCH_SIZE = 32;
+/** Bounds how long one transaction holds the lock. Each batch renders the Inbox again. */
+const BATCH_SIZE = 250;
 
 /**
  * @typedef {object} OpenedEnvelope
@@ -23,15 +23,19 @@ export function createEnvelopeReader(context, onAcknowledged) {
   const { link, linkStorage, services, runTransaction } = context;
   const peerRole = PEER_ROLES[link.role];
   let queuedDocuments = [];
+  let hasNewAcknowledgements = false;
 
-  /** @returns {OpenedEnvelope[]} */
-  function openDocuments(sender, documents, ackedRanges) {
+  /** @returns {Promise<OpenedEnvelope[]>} */
+  async function openDocuments(transaction, documents) {
+    const { ackedRanges } = await linkStorage.getDeliveryState(transaction);
+    const sender = await context.getSender(peerRole);
     const envelopesBySeq = new Map();
     for (const document of documents) {
       const { type, seq, createdAt } = document;
       if (isInRanges(ackedRanges, seq)) {
         continue;
       }
+      await transaction.yieldToUi();
       try {
         const payload = openEnvelope(sender, document);
         envelopesBySeq.set(seq, { type, seq, createdAt, payload });
@@ -43,9 +47,7 @@ export function createEnvelopeReader(context, onAcknowledged) {
   }
 
   async function storeDocuments(transaction, documents) {
-    const { ackedRanges } = await linkStorage.getDeliveryState(transaction);
-    const sender = await context.getSender(peerRole);
-    const envelopes = openDocuments(sender, documents, ackedRanges);
+    const envelopes = await openDocuments(transaction, documents);
     await context.handlers.applyEnvelopes(transaction, envelopes);
     return envelopes.map(envelope => envelope.seq);
   }
@@ -63,11 +65,16 @@ export function createEnvelopeReader(context, onAcknowledged) {
             ackedRanges: addToRanges(state.ackedRanges, seqs),
           })),
         );
-        onAcknowledged();
+        hasNewAcknowledgements = true;
       }
       queuedDocuments = queuedDocuments.filter(
         document => !documents.includes(document),
       );
+    }
+    // Once per backlog, because the peer answers by reading all its envelopes.
+    if (hasNewAcknowledgements) {
+      hasNewAcknowledgements = false;
+      onAcknowledged();
     }
   });
 

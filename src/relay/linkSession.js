@@ -23,7 +23,10 @@ export function createLinkSession(core, link, handlers) {
   const context = createLinkContext(core, link, handlers);
   const { scope, linkStorage, getClient } = context;
   const outbox = createOutbox(context);
-  const { uploadTask, reconcileTask } = createUploader(context, outbox);
+  const { uploadTask, uploadCommit, reconcileTask } = createUploader(
+    context,
+    outbox,
+  );
   const presence = createPresenceWriter(context);
   const reader = createEnvelopeReader(context, presence.schedulePresence);
   let isConnected = false;
@@ -32,7 +35,7 @@ export function createLinkSession(core, link, handlers) {
     scope.addCleanup(
       linkStorage.onRecordChange(
         PEER_PRESENCE_RECORD,
-        presence => presence && listener(presence),
+        value => value && listener(value),
       ),
     );
   }
@@ -85,7 +88,7 @@ export function createLinkSession(core, link, handlers) {
     isConnected: () => isConnected,
     /** Adds an envelope to the outbox, and returns its `seq`. */
     async sendEnvelope(transaction, type, payload) {
-      transaction.afterCommit(uploadTask.requestRun);
+      transaction.afterCommit(uploadCommit);
       return outbox.addEntry(transaction, type, payload);
     },
     cancelEnvelopes: outbox.removeEntries,

@@ -68,6 +68,7 @@ export function createLinkStorage({ services, database }, link) {
 
   return {
     getRecordKey,
+    deliveryKey,
     loadSharedKey,
     getDeliveryState,
     async updateDeliveryState(transaction, getChanges) {

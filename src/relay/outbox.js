@@ -5,9 +5,23 @@ import {
   listRangeValues,
   subtractRanges,
 } from '../protocol/ranges';
+import { splitIntoChunks } from '../utils/chunks';
 
-/** This many envelopes of the largest size fit Firestore's 10 MiB request. */
-export const BATCH_SIZE = 64;
+/** How many entries one storage call reads or removes. */
+const CHUNK_SIZE = 64;
+
+/** The most envelopes in one Firestore request. */
+export const MAX_BATCH_SIZE = 500;
+
+/** A batch ends with the chunk that passes this length, so it fits Firestore's 10 MiB. */
+const BATCH_CIPHERTEXT_LENGTH = 1_000_000;
+
+function sumCiphertextLengths(entries) {
+  return entries.reduce(
+    (total, entry) => total + entry.envelope.ciphertext.length,
+    0,
+  );
+}
 
 /** @typedef {ReturnType<typeof createOutbox>} Outbox */
 
@@ -22,6 +36,7 @@ export function createOutbox(context) {
 
   /** Returns the new envelope's `seq`. */
   async function addEntry(transaction, type, payload) {
+    await transaction.yieldToUi();
     const sender = await context.getSender(link.role);
     const { lastSeq: seq } = await linkStorage.updateDeliveryState(
       transaction,
@@ -51,10 +66,26 @@ export function createOutbox(context) {
   function readBatch(selectRanges) {
     return runTransaction(async transaction => {
       const state = await linkStorage.getDeliveryState(transaction);
-      const seqs = listRangeValues(selectRanges(state), BATCH_SIZE);
-      const entries = await transaction.getMany(seqs.map(getEntryKey));
-      return { seqs, entries: entries.filter(entry => entry !== null) };
+      const selectedSeqs = listRangeValues(selectRanges(state), MAX_BATCH_SIZE);
+      const batch = { seqs: [], entries: [] };
+      for (const seqs of splitIntoChunks(selectedSeqs, CHUNK_SIZE)) {
+        const entries = await transaction.getMany(seqs.map(getEntryKey));
+        batch.seqs.push(...seqs);
+        batch.entries.push(...entries.filter(entry => entry !== null));
+        if (sumCiphertextLengths(batch.entries) > BATCH_CIPHERTEXT_LENGTH) {
+          break;
+        }
+      }
+      return batch;
     });
+  }
+
+  /** Like `readBatch`, from the `changes` of a commit. Returns null if they lack an entry. */
+  function findBatchInCommit(changes, selectRanges) {
+    const state = changes.get(linkStorage.deliveryKey);
+    const seqs = listRangeValues(selectRanges(state), CHUNK_SIZE);
+    const entries = seqs.map(seq => changes.get(getEntryKey(seq)));
+    return entries.every(Boolean) ? { seqs, entries } : null;
   }
 
   /** Removes the batches that `selectSeqs` returns, until it returns none. */
@@ -77,7 +108,7 @@ export function createOutbox(context) {
       const unackedRanges = subtractRanges(pendingRanges, ackedRanges);
       return listRangeValues(
         subtractRanges(pendingRanges, unackedRanges),
-        BATCH_SIZE,
+        CHUNK_SIZE,
       );
     });
   }
@@ -86,7 +117,7 @@ export function createOutbox(context) {
     const isExpired = entry =>
       entry === null || entry.createdAt + RETENTION_MS <= serverTimeMs;
     return removeInBatches(async (pendingRanges, transaction) => {
-      const seqs = listRangeValues(pendingRanges, BATCH_SIZE);
+      const seqs = listRangeValues(pendingRanges, CHUNK_SIZE);
       const entries = await transaction.getMany(seqs.map(getEntryKey));
       return seqs.filter((_seq, index) => isExpired(entries[index]));
     });
@@ -96,6 +127,7 @@ export function createOutbox(context) {
     addEntry,
     removeEntries,
     readBatch,
+    findBatchInCommit,
     removeAcknowledged,
     removeExpired,
   };

@@ -75,20 +75,22 @@ function watchDocument(reference, { onValue, onDisconnect, onError }) {
 
 /** Reports the documents that were added or modified since the last report. */
 function watchQuery(documentQuery, { onValue, onDisconnect, onError }) {
-  const unreportedDocuments = [];
   return onSnapshot(
     documentQuery,
     { includeMetadataChanges: true },
     snapshot => {
-      for (const change of snapshot.docChanges()) {
-        if (change.type !== 'removed') {
-          unreportedDocuments.push(convertDocument(change.doc));
-        }
+      const { fromCache } = snapshot.metadata;
+      const documents = snapshot
+        .docChanges()
+        .filter(change => change.type !== 'removed')
+        .map(change => convertDocument(change.doc));
+      // `fromCache` is also set while the SDK confirms deletions one by one,
+      // which must not hold new documents back.
+      if (documents.length > 0 || !fromCache) {
+        onValue(documents);
       }
-      if (snapshot.metadata.fromCache) {
+      if (fromCache) {
         onDisconnect();
-      } else {
-        onValue(unreportedDocuments.splice(0));
       }
     },
     onError,

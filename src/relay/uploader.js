@@ -1,7 +1,11 @@
 import { ENVELOPE_TYPES } from '../protocol/envelope';
 import { isInRanges, subtractRanges } from '../protocol/ranges';
 import { splitIntoChunks } from '../utils/chunks';
-import { BATCH_SIZE } from './outbox';
+import { MAX_BATCH_SIZE } from './outbox';
+
+function selectNewEntries({ pendingRanges, uploadedSeq }) {
+  return subtractRanges(pendingRanges, [[0, uploadedSeq]]);
+}
 
 /**
  * Moves a link's outbox to the relay. One task uploads new entries in `seq`
@@ -13,6 +17,15 @@ import { BATCH_SIZE } from './outbox';
  */
 export function createUploader(context, outbox) {
   const { link, linkStorage, scope, getClient, runTransaction } = context;
+
+  // The next batch, if the last commit holds all of it. Uploading from memory
+  // avoids a second wait for the lock. Any change of the outbox discards it.
+  let committedBatch = null;
+  scope.addCleanup(
+    context.database.onRecordChange(linkStorage.deliveryKey, () => {
+      committedBatch = null;
+    }),
+  );
 
   async function uploadEnvelopes(envelopes) {
     if (envelopes.length === 0) {
@@ -38,9 +51,8 @@ export function createUploader(context, outbox) {
     if (!['active', 'paused'].includes(context.getChannel()?.state)) {
       return;
     }
-    const { seqs, entries } = await outbox.readBatch(state =>
-      subtractRanges(state.pendingRanges, [[0, state.uploadedSeq]]),
-    );
+    const { seqs, entries } =
+      committedBatch ?? (await outbox.readBatch(selectNewEntries));
     if (seqs.length === 0) {
       return;
     }
@@ -52,6 +64,11 @@ export function createUploader(context, outbox) {
     );
     uploadTask.requestRun();
   });
+
+  function uploadCommit(changes) {
+    committedBatch = outbox.findBatchInCommit(changes, selectNewEntries);
+    uploadTask.requestRun();
+  }
 
   /** Uploads the entries in `ranges` that have no identical copy in `documents`. */
   async function uploadMissing(ranges, documents) {
@@ -91,7 +108,7 @@ export function createUploader(context, outbox) {
     const obsoleteIds = documents
       .filter(document => !isInRanges(unackedRanges, document.seq))
       .map(document => document.id);
-    for (const documentIds of splitIntoChunks(obsoleteIds, BATCH_SIZE)) {
+    for (const documentIds of splitIntoChunks(obsoleteIds, MAX_BATCH_SIZE)) {
       await client.deleteEnvelopes(link.channelId, documentIds);
     }
     await outbox.removeAcknowledged(ackedRanges);
@@ -117,5 +134,5 @@ export function createUploader(context, outbox) {
     );
   });
 
-  return { uploadTask, reconcileTask };
+  return { uploadTask, uploadCommit, reconcileTask };
 }

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '../utils/durations';
 
 const DRAIN_KEY = 'sharer/eventDrain';
 
-/** Bounds how long one transaction blocks the UI, with five links. */
+/** Bounds how long one transaction holds the lock, with five links. */
 const BATCH_SIZE = 16;
 
 /**

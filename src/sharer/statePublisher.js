@@ -31,14 +31,15 @@ export function startStatePublisher(
   const { database, scope, settings } = core;
   const contactTopics = new WeakMap();
 
-  const createTopic = (name, envelopes) => ({
-    name,
-    envelopes,
-    digest: database.hashKey(JSON.stringify(envelopes)),
-  });
+  async function createTopic(transaction, name, envelopes) {
+    const hashes = await transaction.mapInSlices(envelopes, envelope =>
+      database.hashKey(JSON.stringify(envelope)),
+    );
+    return { name, envelopes, digest: database.hashKey(hashes.join()) };
+  }
 
   /** Returns null while the contacts are still loading. */
-  function getContactTopic() {
+  async function getContactTopic(transaction) {
     const { isContactSharingEnabled } = settings.getState();
     const contacts = isContactSharingEnabled
       ? contactIndex.getContacts()
@@ -49,7 +50,11 @@ export function startStatePublisher(
     if (!contactTopics.has(contacts)) {
       contactTopics.set(
         contacts,
-        createTopic('contacts', createContactPages(contacts)),
+        await createTopic(
+          transaction,
+          'contacts',
+          createContactPages(contacts),
+        ),
       );
     }
     return contactTopics.get(contacts);
@@ -60,12 +65,16 @@ export function startStatePublisher(
     const { issues, sims } = store.getState();
     // `sim_list` opens a new receiver's Inbox, so it follows what a reply depends on.
     return [
-      createTopic('pause', [{ type: 'pause', payload: pauseState }]),
-      createTopic('issues', [
+      await createTopic(transaction, 'pause', [
+        { type: 'pause', payload: pauseState },
+      ]),
+      await createTopic(transaction, 'issues', [
         { type: 'status', payload: { kind: 'issues', issues } },
       ]),
-      createTopic('sims', [{ type: 'sim_list', payload: { sims } }]),
-      getContactTopic(),
+      await createTopic(transaction, 'sims', [
+        { type: 'sim_list', payload: { sims } },
+      ]),
+      await getContactTopic(transaction),
     ].filter(topic => topic !== null);
   }
 

@@ -37,7 +37,7 @@ export async function openDatabase(services, onProblem) {
   const storageKey = await storage.runExclusive(() => loadStorageKey(services));
   const hashingKey = sha256.hmac.array(storageKey, 'record key');
   const rowCodec = createRowCodec(storageKey);
-  const { startSlice, yieldToUi } = createTimeSlicer(services);
+  const { startSlice, yieldToUi, mapInSlices } = createTimeSlicer(services);
   const changeEmitter = createEmitter();
 
   // The plaintext of a removed record must not stay in memory.
@@ -68,23 +68,18 @@ export async function openDatabase(services, onProblem) {
     const rows = await storage.getMany(keys).catch(throwStorageError);
     // The UI had its turn while storage was reading.
     startSlice();
-    const values = [];
-    for (const [index, row] of rows.entries()) {
-      await yieldToUi();
-      values.push(row === null ? null : decodeRow(keys[index], row));
-    }
-    return values;
+    return mapInSlices(rows, (row, index) =>
+      row === null ? null : decodeRow(keys[index], row),
+    );
   }
 
   async function commitChanges(changes) {
     const keys = [...changes.keys()];
     const removedKeys = keys.filter(key => changes.get(key) === null);
-    const writtenKeys = keys.filter(key => changes.get(key) !== null);
-    const rows = [];
-    for (const key of writtenKeys) {
-      await yieldToUi();
-      rows.push([key, rowCodec.encodeRow(key, changes.get(key))]);
-    }
+    const rows = await mapInSlices(
+      keys.filter(key => changes.get(key) !== null),
+      key => [key, rowCodec.encodeRow(key, changes.get(key))],
+    );
     if (rows.length > 0) {
       await storage.setMany(rows).catch(throwStorageError);
     }
@@ -102,12 +97,13 @@ export async function openDatabase(services, onProblem) {
         readRecords,
         listKeys: storage.listKeys,
         yieldToUi,
+        mapInSlices,
       });
       const result = await callback(transaction);
       if (changes.size > 0) {
         await commitChanges(changes);
       }
-      commitCallbacks.forEach(commitCallback => commitCallback());
+      commitCallbacks.forEach(commitCallback => commitCallback(changes));
       return result;
     });
   }

@@ -21,5 +21,14 @@ export function createTimeSlicer({ clock, visibility }) {
     }
   }
 
-  return { startSlice, yieldToUi };
+  async function mapInSlices(items, mapItem) {
+    const results = [];
+    for (const item of items) {
+      await yieldToUi();
+      results.push(await mapItem(item, results.length));
+    }
+    return results;
+  }
+
+  return { startSlice, yieldToUi, mapInSlices };
 }

@@ -8,8 +8,9 @@
  * @property {(key: string, value: any) => void} set
  * @property {(key: string) => void} remove
  * @property {(prefix: string) => Promise<string[]>} listKeys Committed keys only. Slow on a phone.
- * @property {(callback: () => void) => void} afterCommit
+ * @property {(callback: (changes: Map<string, any>) => void) => void} afterCommit
  * @property {() => Promise<void>} yieldToUi Await it in each round of a long computation. The lock stays held.
+ * @property {(items: any[], mapItem: Function) => Promise<any[]>} mapInSlices Maps one item after another, with `yieldToUi` before each.
  */
 
 /**
@@ -17,8 +18,14 @@
  * @param {(keys: string[]) => Promise<any[]>} source.readRecords
  * @param {(prefix: string) => Promise<string[]>} source.listKeys
  * @param {() => Promise<void>} source.yieldToUi
+ * @param {Transaction['mapInSlices']} source.mapInSlices
  */
-export function createTransaction({ readRecords, listKeys, yieldToUi }) {
+export function createTransaction({
+  readRecords,
+  listKeys,
+  yieldToUi,
+  mapInSlices,
+}) {
   const knownValues = new Map();
   const changes = new Map();
   const commitCallbacks = new Set();
@@ -46,6 +53,7 @@ export function createTransaction({ readRecords, listKeys, yieldToUi }) {
     listKeys,
     afterCommit: callback => commitCallbacks.add(callback),
     yieldToUi,
+    mapInSlices,
   };
   return { transaction, changes, commitCallbacks };
 }

@@ -125,6 +125,7 @@ export function createMessageOperations(getConversationKey) {
     await prefetchRows(transaction, entries, [...keysById.values()]);
     const newEntries = await filterAbsent(transaction, entries);
     for (const [id, group] of groupItems(newEntries, getConversationId)) {
+      await transaction.yieldToUi();
       await insertMessages(transaction, keysById.get(id), group);
     }
     return newEntries.map(({ message }) => message);
