@@ -31,7 +31,7 @@ export async function loadLinkManager(core, { store, ...sessionDependencies }) {
   let session = null;
   let endTask = null;
 
-  function showLink() {
+  function publishLinkState() {
     const { checkNumber, endReason } = record;
     const status = isLinked(record) ? record.status : 'none';
     store.setState({
@@ -61,7 +61,7 @@ export async function loadLinkManager(core, { store, ...sessionDependencies }) {
           link,
           record.status === 'pending' ? 'cancelled' : 'unlinked',
         ),
-      onBroken: showLink,
+      onBroken: publishLinkState,
     });
   }
 
@@ -88,13 +88,13 @@ export async function loadLinkManager(core, { store, ...sessionDependencies }) {
     if (record.status !== previousStatus) {
       enterStatus();
     }
-    showLink();
+    publishLinkState();
   }
 
   async function linkWithCode(text) {
     try {
       const { link, sharedKey } = await redeemLinkCode(core, text);
-      await wipeTask.waitUntilIdle();
+      await linkRecord.wipeOtherLink(link.channelId);
       await linkRecord.storePendingLink(link, sharedKey);
       await services.secureStorage.removeItem(HANDSHAKE_KEY_NAME);
     } catch (cause) {
@@ -104,7 +104,7 @@ export async function loadLinkManager(core, { store, ...sessionDependencies }) {
 
   async function unlinkDevice() {
     await linkRecord.endLink(session?.link.channelId, null);
-    await wipeTask.waitUntilIdle();
+    await linkRecord.wipeEndedLink();
   }
 
   /** Ends a pending link once the server would refuse to activate it. */
@@ -124,7 +124,7 @@ export async function loadLinkManager(core, { store, ...sessionDependencies }) {
     await session?.loadPhoneState(transaction);
     scope.addCleanup(database.onRecordChange(LINK_KEY, handleRecord));
   });
-  showLink();
+  publishLinkState();
 
   return {
     resumeStoredLink() {

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { deriveCheckNumber } from '../protocol/keys';
 import { createLinkStorage } from '../relay/linkStorage';
 import { LINK_KEY } from './linkKey';
@@ -30,6 +31,7 @@ export const isLinked = record =>
  */
 export function createLinkRecord(core, messages) {
   const { database, unlinkOutbox } = core;
+  const wipeMutex = new Mutex();
   const getRecord = async transaction =>
     (await transaction.get(LINK_KEY)) ?? NO_LINK;
 
@@ -78,7 +80,7 @@ export function createLinkRecord(core, messages) {
     });
   }
 
-  async function wipeEndedLink() {
+  async function deleteEndedLinkData() {
     const isWiping = await database.runTransaction(async transaction => {
       const { status, link } = await getRecord(transaction);
       if (status === 'wiping') {
@@ -98,6 +100,23 @@ export function createLinkRecord(core, messages) {
     });
   }
 
+  /** An overlapping wipe could finish late and delete the next link's messages. */
+  function wipeEndedLink() {
+    return wipeMutex.runExclusive(deleteEndedLinkData);
+  }
+
+  /** Ends and wipes whatever is stored, unless it is the link to `channelId`. */
+  async function wipeOtherLink(channelId) {
+    const record = await database.runTransaction(getRecord);
+    if (record.status === 'none') {
+      // A corrupt record reads as `none`, but its messages are still stored.
+      await messages.clearMessages();
+    } else if (record.link.channelId !== channelId) {
+      await endLink(record.link.channelId, null);
+    }
+    await wipeEndedLink();
+  }
+
   function dismissEndReason() {
     return database.runTransaction(async transaction => {
       transaction.set(LINK_KEY, {
@@ -113,6 +132,7 @@ export function createLinkRecord(core, messages) {
     activateLink,
     endLink,
     wipeEndedLink,
+    wipeOtherLink,
     dismissEndReason,
   };
 }
