@@ -51,6 +51,8 @@ export function createRuntime(services) {
     );
   }
 
+  const applySavedSettings = () => applySettings(core.settings.getState());
+
   async function switchRole(role) {
     const { startRole } = await loadRoles();
     roleScope?.close();
@@ -61,7 +63,7 @@ export function createRuntime(services) {
 
   /** Shows the first screen, and resolves when `loadReceiver` has the role's code. */
   async function deferStart() {
-    await applySettings(core.settings.getState());
+    await applySavedSettings();
     await new Promise(resume => {
       const task = core.scope.createTask('load_receiver', runtime.loadReceiver);
       deferredStart = { task, resume };
@@ -79,12 +81,14 @@ export function createRuntime(services) {
   async function loadState(scope) {
     core = await openCore(runtime, scope);
     scope.addCleanup(core.settings.subscribe(applySettings));
+    // Android keeps the process when the system language changes.
+    scope.addCleanup(services.visibility.onChange(applySavedSettings));
     if (await canDeferRoles(core)) {
       await deferStart();
     }
     const [{ startUnlinkOutbox }] = await Promise.all([
       loadRolesAndSignIn(),
-      applySettings(core.settings.getState()),
+      applySavedSettings(),
     ]);
     core.unlinkOutbox = await startUnlinkOutbox(core, hasPendingUnlinks =>
       store.setState({ hasPendingUnlinks }),
@@ -145,7 +149,7 @@ export function createRuntime(services) {
     },
     async updateSettings(changes) {
       await saveSettings(core.database, changes);
-      await applySettings(core.settings.getState());
+      await applySavedSettings();
     },
     chooseRole: role =>
       roleMutex.runExclusive(async () => {

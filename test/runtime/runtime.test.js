@@ -1,4 +1,4 @@
-import { createTestDevice } from '../support';
+import { createTestDevice, waitUntil } from '../support';
 
 const getSettings = device => device.runtime.store.getState().settings;
 
@@ -41,6 +41,16 @@ test('ends in the language that was chosen last', async () => {
   );
 
   expect(runtime.i18n.language).toBe('en');
+});
+
+test('follows a changed system language when the app returns', async () => {
+  const { fakes, runtime } = await createTestDevice({ isVisible: false });
+  fakes.locale.setLanguageTags(['es-MX']);
+
+  fakes.visibility.setVisible(true);
+
+  await waitUntil(() => runtime.i18n.language !== 'en');
+  expect(runtime.i18n.language).toBe('es');
 });
 
 test('empties the native event queue on a reset', async () => {
