@@ -120,6 +120,24 @@ test.describe('with no tab open', () => {
 });
 
 test.describe('with a tab open', () => {
+  test('a push shows a generic notification while the tab holds the storage lock', async ({
+    linkedPair: { receiverPage },
+  }) => {
+    const worker = await waitForServiceWorker(receiverPage);
+    await receiverPage.evaluate(() => {
+      const { storage } = window.devDevice.runtime.services;
+      storage.runExclusive(() => new Promise(() => {}));
+    });
+
+    await deliverPush(receiverPage.context());
+
+    await expect
+      .poll(() => listNotifications(worker), {
+        timeout: FAILED_SYNC_TIMEOUT_MS,
+      })
+      .toMatchObject([{ title: 'You may have a new text' }]);
+  });
+
   test('a push silently repeats the notification that the tab has shown', async ({
     linkedPair,
   }) => {

@@ -1,9 +1,26 @@
 import { Mutex } from 'async-mutex';
+import { resolveLanguage } from '../../i18n/languages';
 import { buildGenericNotification } from '../../notifications/messageContent';
 import { createRuntime } from '../../runtime/runtime';
+import { SECOND_MS } from '../../utils/durations';
 import { ACTIVATE_UPDATE, NOTIFICATION_RESPONSE } from '../workerMessages.web';
 import { precacheApp } from './precache';
 import { createWorkerServices } from './workerServices';
+
+/** A suspended tab can hold the storage lock indefinitely. */
+const START_TIMEOUT_MS = 8 * SECOND_MS;
+
+/** Resolves when `runtime` has started, or after `START_TIMEOUT_MS`. */
+function startWithTimeout({ i18n, services: { clock, locale }, start }) {
+  return new Promise(resolve => {
+    const cancelTimeout = clock.startTimer(() => {
+      // The saved language can't be read without the lock.
+      const languageCode = resolveLanguage(null, locale.getLanguageTags());
+      resolve(i18n.changeLanguage(languageCode));
+    }, START_TIMEOUT_MS);
+    start().then(cancelTimeout).then(resolve);
+  });
+}
 
 function listTabs() {
   return self.clients.matchAll({ type: 'window', includeUncontrolled: true });
@@ -43,7 +60,7 @@ export function startServiceWorker(createFirebase) {
         createWorkerServices(createFirebase);
       const runtime = createRuntime(services);
       try {
-        await runtime.start();
+        await startWithTimeout(runtime);
         const isReady = runtime.store.getState().notifier !== null;
         await callback({ runtime, isReady, ...dispatchers });
       } finally {
