@@ -10,7 +10,11 @@ export function computeHmac(key, label, ...parts) {
 }
 
 export function createKeyPair(privateKey = x25519.utils.randomSecretKey()) {
-  return { privateKey, publicKey: x25519.getPublicKey(privateKey) };
+  // `getPublicKey` gives the same key, after building a table that is slow without a JIT.
+  return {
+    privateKey,
+    publicKey: x25519.scalarMult(privateKey, x25519.GuBytes),
+  };
 }
 
 /**

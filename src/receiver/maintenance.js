@@ -33,7 +33,7 @@ export function startMaintenance(core, { linkManager, messages }) {
     reloadOutdatedViews();
     if (purge.isDue()) {
       // Presence measures server time, which starts the purge.
-      linkManager.getSession()?.publishPresence();
+      linkManager.getSession()?.publishHeartbeat();
     }
   }
 
@@ -41,9 +41,12 @@ export function startMaintenance(core, { linkManager, messages }) {
   scope.addCleanup(serverClock.onMeasured(reloadOutdatedViews));
   // A suspended page can miss the service worker's change notices.
   scope.addCleanup(
-    services.visibility.onChange(
-      isVisible => isVisible && reloadTask.requestRun(),
-    ),
+    services.visibility.onChange(isVisible => {
+      if (isVisible) {
+        core.database.reloadWatchedRecords();
+        reloadTask.requestRun();
+      }
+    }),
   );
   if (services.foregroundService) {
     scope.addCleanup(services.foregroundService.onAlarm(runChecks));

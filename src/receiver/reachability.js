@@ -70,6 +70,7 @@ export function createReachability(session, onChange) {
     ),
   );
   session.onPeerPresence(answerTask.requestRun);
+  scope.addCleanup(() => answerEmitter.emit('offline'));
 
   return {
     getProbeCount,

@@ -31,9 +31,12 @@ export function createReceiverSession(core, link, dependencies) {
       readMarkers: await readSync.getOwnMarkers(transaction),
     }),
     onRefusedAsPaused: seqs =>
-      session.runTransaction(transaction =>
-        replyQueue.failRefusedReplies(transaction, seqs),
-      ),
+      session.runTransaction(async transaction => {
+        // Just after a resume, the channel can lag behind the sharer's envelope.
+        if ((await phoneRecord.getPhone(transaction)).isPaused) {
+          await replyQueue.failRefusedReplies(transaction, seqs);
+        }
+      }),
     onUnlinked,
     onBroken,
   });
@@ -42,7 +45,15 @@ export function createReceiverSession(core, link, dependencies) {
   const reachability = createReachability(session, value =>
     onPhoneChange({ reachability: value }),
   );
-  const replyQueue = createReplyQueue(session, messages);
+  const replyQueue = createReplyQueue(session, {
+    messages,
+    applyEarlyReports: (...handlerArguments) =>
+      replyStatus.applyEarlyReports(...handlerArguments),
+  });
+  const replyStatus = createReplyStatusHandler(session, {
+    messages,
+    replyQueue,
+  });
   const composer = createReplyComposer(session, {
     messages,
     phoneRecord,
@@ -51,25 +62,22 @@ export function createReceiverSession(core, link, dependencies) {
   const pushTokenTask = createPushTokenTask(session, getPushToken);
   const applyEnvelopes = createEnvelopeHandler({
     ...dependencies,
-    applyReplyStatus: createReplyStatusHandler(session, {
-      messages,
-      replyQueue,
-    }),
+    applyReplyStatus: replyStatus.applyReplyStatus,
     phoneRecord,
     readSync,
   });
 
-  const showPhone = ({ sims, issues, isPaused, contactRevision }) =>
+  const emitPhoneRecord = ({ sims, issues, isPaused, contactRevision }) =>
     onPhoneChange({ sims, issues, isPaused, contactRevision });
-  const showPresence = ({ name, lastSeenAt, battery }) =>
+  const emitPresence = ({ name, lastSeenAt, battery }) =>
     onPhoneChange({ name, lastSeenAt, battery });
   session.scope.addCleanup(
     session.linkStorage.onRecordChange(
       PHONE_RECORD,
-      phone => phone && showPhone(phone),
+      phone => phone && emitPhoneRecord(phone),
     ),
   );
-  session.onPeerPresence(showPresence);
+  session.onPeerPresence(emitPresence);
 
   async function submitReply(callback) {
     const result = await session.runTransaction(callback);
@@ -80,10 +88,10 @@ export function createReceiverSession(core, link, dependencies) {
   return {
     ...session,
     async loadPhoneState(transaction) {
-      showPhone(await phoneRecord.getPhone(transaction));
+      emitPhoneRecord(await phoneRecord.getPhone(transaction));
       const presence = await session.getPeerPresence(transaction);
       if (presence) {
-        showPresence(presence);
+        emitPresence(presence);
       }
     },
     startProbing: reachability.startProbing,
@@ -109,6 +117,7 @@ export function createReceiverSession(core, link, dependencies) {
       return contacts;
     },
     async exchangeWaitingEnvelopes() {
+      await core.connection.reconnectAfterSuspension();
       await session.fetchWaitingEnvelopes();
       await replyQueue.waitUntilIdle();
       await session.waitForUploads();

@@ -4,7 +4,7 @@ import {
   SEND_DEADLINE_MS,
 } from '../protocol/limits';
 import { isInRanges } from '../protocol/ranges';
-import { SECOND_MS } from '../utils/durations';
+import { MINUTE_MS, SECOND_MS } from '../utils/durations';
 import {
   CLOCK_TOLERANCE_MS,
   convertToSms,
@@ -15,6 +15,9 @@ const QUEUE_RECORD = 'replyQueue';
 
 /** How often the timeouts are checked while a reply is queued. */
 const POLL_INTERVAL_MS = 5 * SECOND_MS;
+
+/** A deleted reply times out this much later, so that an Undo finds it still tracked. */
+const UNDO_GRACE_MS = MINUTE_MS;
 
 /**
  * One attempt of a reply whose status is `queued`.
@@ -35,9 +38,8 @@ const POLL_INTERVAL_MS = 5 * SECOND_MS;
  * Takes queued replies to the outbox, and fails those that get no answer.
  *
  * @param {import('../relay/linkSession').LinkSession} session
- * @param {import('../types/MessageStoreTypes').MessageStore} messages
  */
-export function createReplyQueue(session, messages) {
+export function createReplyQueue(session, { messages, applyEarlyReports }) {
   const { linkStorage, scope, serverClock, services } = session;
   const recordKey = linkStorage.getRecordKey(QUEUE_RECORD);
   const listReplies = async transaction =>
@@ -45,12 +47,18 @@ export function createReplyQueue(session, messages) {
   const getDeviceAgeMs = reply =>
     Math.abs(services.clock.getTimeMs() - reply.tappedAt);
 
-  /** Replaces the entry of `messageId` with `replacements`, at the end of the queue. */
-  async function replaceReply(transaction, messageId, ...replacements) {
-    const others = (await listReplies(transaction)).filter(
-      reply => reply.messageId !== messageId,
+  async function removeReply(transaction, messageId) {
+    const replies = await listReplies(transaction);
+    transaction.set(
+      recordKey,
+      replies.filter(reply => reply.messageId !== messageId),
     );
-    transaction.set(recordKey, [...others, ...replacements]);
+  }
+
+  /** Puts `reply` at the end of the queue, in place of its message's earlier entry. */
+  async function saveReply(transaction, reply) {
+    await removeReply(transaction, reply.messageId);
+    transaction.set(recordKey, [...(await listReplies(transaction)), reply]);
   }
 
   async function failReply(
@@ -58,7 +66,7 @@ export function createReplyQueue(session, messages) {
     { messageId, stage, seq },
     failureReason,
   ) {
-    await replaceReply(transaction, messageId);
+    await removeReply(transaction, messageId);
     await messages.updateMessage(transaction, messageId, {
       status: 'failed',
       failureReason,
@@ -76,10 +84,10 @@ export function createReplyQueue(session, messages) {
     }
     const tappedAt = serverClock.getTimeMs() - getDeviceAgeMs(reply);
     // True for a later Retry, and for a tap under a wrong clock.
-    const isMisplaced =
+    const shouldMoveMessage =
       Math.abs(message.createdAt - tappedAt) > CLOCK_TOLERANCE_MS;
-    const createdAt = isMisplaced ? tappedAt : message.createdAt;
-    if (isMisplaced) {
+    const createdAt = shouldMoveMessage ? tappedAt : message.createdAt;
+    if (shouldMoveMessage) {
       await messages.updateMessage(
         transaction,
         messageId,
@@ -99,7 +107,7 @@ export function createReplyQueue(session, messages) {
       sendDeadline: tappedAt + SEND_DEADLINE_MS,
       resumeCount,
     });
-    await replaceReply(transaction, messageId, {
+    await saveReply(transaction, {
       messageId,
       stage: 'sealed',
       tappedAt,
@@ -107,28 +115,35 @@ export function createReplyQueue(session, messages) {
     });
   }
 
-  function getTimeoutReason(reply, ackedRanges) {
-    if (reply.stage === 'unsealed') {
-      return getDeviceAgeMs(reply) >= REPLY_TIMEOUT_MS ? 'expired' : null;
+  /** The lower bound never fails a reply that the sharer can still send. */
+  function getAgeMs(reply) {
+    return reply.stage === 'unsealed'
+      ? getDeviceAgeMs(reply)
+      : serverClock.getLowerBoundMs() - reply.tappedAt;
+  }
+
+  async function getTimeoutReason(transaction, reply) {
+    const message = await messages.getMessage(transaction, reply.messageId);
+    const ageMs = getAgeMs(reply) - (message === null ? UNDO_GRACE_MS : 0);
+    if (ageMs < REPLY_TIMEOUT_MS) {
+      return null;
     }
-    // The lower bound never fails a reply that the sharer can still send.
-    const ageMs = serverClock.getLowerBoundMs() - reply.tappedAt;
-    if (reply.stage === 'mirrored' || isInRanges(ackedRanges, reply.seq)) {
+    const presence = await session.getPeerPresence(transaction);
+    if (
+      reply.stage === 'mirrored' ||
+      isInRanges(presence?.ackedRanges ?? [], reply.seq)
+    ) {
       return ageMs >= REPLY_TIMEOUT_MS + RESULT_TIMEOUT_MS
         ? 'result_timeout'
         : null;
     }
-    return ageMs >= REPLY_TIMEOUT_MS ? 'expired' : null;
+    return 'expired';
   }
 
   async function advanceReplies(transaction) {
     const replies = await listReplies(transaction);
     for (const reply of replies) {
-      const presence = await session.getPeerPresence(transaction);
-      const timeoutReason = getTimeoutReason(
-        reply,
-        presence?.ackedRanges ?? [],
-      );
+      const timeoutReason = await getTimeoutReason(transaction, reply);
       if (timeoutReason) {
         await failReply(transaction, reply, timeoutReason);
       } else if (reply.stage === 'unsealed' && serverClock.isSynchronized()) {
@@ -143,7 +158,13 @@ export function createReplyQueue(session, messages) {
   }
 
   const task = scope.createTask('advance_replies', () =>
-    session.runTransaction(advanceReplies),
+    session.runTransaction(async transaction => {
+      for (const { messageId } of await listReplies(transaction)) {
+        await applyEarlyReports(transaction, messageId);
+        transaction.afterCommit(session.uploadEnvelopes);
+      }
+      await advanceReplies(transaction);
+    }),
   );
   scope.addCleanup(serverClock.onMeasured(task.requestRun));
   // Another tab can queue a reply and then be closed.
@@ -157,7 +178,7 @@ export function createReplyQueue(session, messages) {
   return {
     async addReply(transaction, messageId, resumeCount) {
       const tappedAt = services.clock.getTimeMs();
-      await replaceReply(transaction, messageId, {
+      await saveReply(transaction, {
         messageId,
         stage: 'unsealed',
         tappedAt,
@@ -166,13 +187,12 @@ export function createReplyQueue(session, messages) {
       await advanceReplies(transaction);
     },
     addMirroredReply: (transaction, messageId, tappedAt) =>
-      replaceReply(transaction, messageId, {
+      saveReply(transaction, {
         messageId,
         stage: 'mirrored',
         tappedAt,
       }),
-    removeReply: (transaction, messageId) =>
-      replaceReply(transaction, messageId),
+    removeReply,
     async failRefusedReplies(transaction, seqs) {
       for (const reply of await listReplies(transaction)) {
         if (seqs.includes(reply.seq)) {

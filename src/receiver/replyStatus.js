@@ -7,7 +7,7 @@ const MAX_EARLY_REPORT_COUNT = 200;
  * Returns true when `report` replaces the status of `message`. The sharer's
  * latest word wins, except that an older attempt can only report success.
  */
-export function isCurrentReport(message, report) {
+function isCurrentReport(message, report) {
   const isSuccess = report.status === 'sent' || report.status === 'delivered';
   return (
     report.statusSeq > message.statusSeq &&
@@ -16,13 +16,14 @@ export function isCurrentReport(message, report) {
 }
 
 /**
- * Returns the function that applies `reply_status` envelopes, for this device's
- * replies and for those of the other receivers.
+ * Applies `reply_status` envelopes, for this device's replies and for those of
+ * the other receivers.
  *
  * @param {import('../relay/linkSession').LinkSession} session
  */
 export function createReplyStatusHandler(session, { messages, replyQueue }) {
-  // After a purge on the relay, a tick can arrive before the reply it belongs to.
+  // A status can arrive while its reply is absent: after a purge on the relay,
+  // or between a deletion and its Undo.
   const earlyReportsKey = session.linkStorage.getRecordKey('earlyReports');
   const listEarlyReports = async transaction =>
     (await transaction.get(earlyReportsKey)) ?? [];
@@ -56,11 +57,18 @@ export function createReplyStatusHandler(session, { messages, replyQueue }) {
     }
   }
 
-  return async function applyReplyStatus(
-    transaction,
-    seq,
-    { kind, sms, ...fields },
-  ) {
+  async function applyEarlyReports(transaction, messageId) {
+    if ((await messages.getMessage(transaction, messageId)) === null) {
+      return;
+    }
+    for (const report of await listEarlyReports(transaction)) {
+      if (report.messageId === messageId) {
+        await applyReport(transaction, report);
+      }
+    }
+  }
+
+  async function applyReplyStatus(transaction, seq, { kind, sms, ...fields }) {
     const report = { ...fields, statusSeq: seq };
     if (sms === null) {
       await applyReport(transaction, report);
@@ -73,10 +81,8 @@ export function createReplyStatusHandler(session, { messages, replyQueue }) {
       subscriptionId: sms.subscriptionId,
       ...getTimeFields(sms.createdAt),
     });
-    for (const earlyReport of await listEarlyReports(transaction)) {
-      if (earlyReport.messageId === sms.messageId) {
-        await applyReport(transaction, earlyReport);
-      }
-    }
-  };
+    await applyEarlyReports(transaction, sms.messageId);
+  }
+
+  return { applyReplyStatus, applyEarlyReports };
 }

@@ -60,20 +60,36 @@ export function startConnection(
   const resetTask = scope.createTask('reset_connection', async () => {
     await client?.resetConnection();
   });
-  const resetIfTrue = isTrue => isTrue && resetTask.requestRun();
+
   // In a browser, Firestore follows network and visibility events by itself.
   if (device.platform !== 'web') {
-    scope.addCleanup(network.onChange(resetIfTrue));
-    scope.addCleanup(visibility.onChange(resetIfTrue));
+    scope.addCleanup(
+      network.onChange(isOnline => isOnline && resetTask.requestRun()),
+    );
+    scope.addCleanup(
+      visibility.onChange(isVisible => isVisible && resetTask.requestRun()),
+    );
   }
   if (foregroundService) {
     // Sleep desynchronises the clock, and can end the streams without an error.
     scope.addCleanup(
-      foregroundService.onAlarm(() =>
-        resetIfTrue(!serverClock.isSynchronized()),
+      foregroundService.onAlarm(
+        () => !serverClock.isSynchronized() && resetTask.requestRun(),
       ),
     );
   }
 
-  return { signIn, startSignIn: signInTask.requestRun };
+  /** A phone that wakes in the background has dead streams that still answer from memory. */
+  async function reconnectAfterSuspension() {
+    if (device.platform !== 'web' && !visibility.isVisible()) {
+      resetTask.requestRun();
+      await resetTask.waitUntilIdle();
+    }
+  }
+
+  return {
+    signIn,
+    startSignIn: signInTask.requestRun,
+    reconnectAfterSuspension,
+  };
 }

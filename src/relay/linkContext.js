@@ -97,6 +97,7 @@ export function createLinkContext(core, link, handlers) {
     getClient,
     runTransaction,
     verifyIntact,
+    markBroken,
     isBroken: () => isBroken,
     /** Returns the last channel document from the server, or null before the first. */
     getChannel: () => channel,

@@ -1,6 +1,6 @@
 import { createEnvelopeReader } from './envelopeReader';
 import { createLinkContext } from './linkContext';
-import { keepListening } from './listener';
+import { maintainListener } from './listener';
 import { createOutbox } from './outbox';
 import {
   createPresenceWriter,
@@ -51,7 +51,7 @@ export function createLinkSession(core, link, handlers) {
   }
 
   function startListening() {
-    keepListening(scope, 'watch_channel', {
+    maintainListener(scope, 'watch_channel', {
       getClient,
       attachListener: (client, observer) =>
         client.watchChannel(link.channelId, observer),
@@ -60,7 +60,7 @@ export function createLinkSession(core, link, handlers) {
         uploadTask.requestRun();
       },
     });
-    keepListening(scope, 'watch_envelopes', {
+    maintainListener(scope, 'watch_envelopes', {
       getClient,
       attachListener: (client, observer) =>
         client.watchEnvelopes(link.channelId, reader.types, observer),
@@ -93,9 +93,10 @@ export function createLinkSession(core, link, handlers) {
     },
     cancelEnvelopes: outbox.removeEntries,
     removeExpiredEnvelopes: outbox.removeExpired,
+    uploadEnvelopes: uploadTask.requestRun,
     waitForUploads: uploadTask.waitUntilIdle,
     onPeerPresence,
-    /** Stores and acknowledges what is waiting, without relying on the listeners. */
+    /** Resolves when every envelope on the relay is stored and acknowledged. */
     async fetchWaitingEnvelopes() {
       if (!scope.isClosed()) {
         await context.fetchChannel();

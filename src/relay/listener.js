@@ -1,3 +1,7 @@
+import { SECOND_MS } from '../utils/durations';
+
+const REATTACH_DELAY_MS = SECOND_MS;
+
 /**
  * Keeps a Firestore listener attached until `scope` closes. An error ends a
  * listener for good, so it is attached again with backoff.
@@ -10,7 +14,7 @@
  * @param {(value: any) => void} options.onValue
  * @param {() => void} [options.onDisconnect]
  */
-export function keepListening(
+export function maintainListener(
   scope,
   taskName,
   { getClient, attachListener, onValue, onDisconnect = () => {} },
@@ -20,18 +24,29 @@ export function keepListening(
 
   async function listenUntilError() {
     const client = await getClient();
-    await new Promise((_resolve, onError) => {
-      if (!scope.isClosed()) {
-        unsubscribe = attachListener(client, {
-          onValue,
-          onDisconnect,
-          onError,
-        });
-      }
+    if (scope.isClosed()) {
+      return;
+    }
+    let hasReceivedValue = false;
+    const error = await new Promise(onError => {
+      unsubscribe = attachListener(client, {
+        onValue(value) {
+          hasReceivedValue = true;
+          onValue(value);
+        },
+        onDisconnect,
+        onError,
+      });
     });
+    if (!hasReceivedValue) {
+      throw error;
+    }
+    // A listener that has worked starts with a fresh backoff.
+    task.scheduleRun(REATTACH_DELAY_MS);
   }
 
-  scope
-    .createTask(taskName, () => listenUntilError().finally(onDisconnect))
-    .requestRun();
+  const task = scope.createTask(taskName, () =>
+    listenUntilError().finally(onDisconnect),
+  );
+  task.requestRun();
 }

@@ -1,6 +1,6 @@
 import { openPresence, PEER_ROLES, sealPresence } from '../protocol/envelope';
 import { HOUR_MS, SECOND_MS } from '../utils/durations';
-import { keepListening } from './listener';
+import { maintainListener } from './listener';
 
 export const PEER_PRESENCE_RECORD = 'peerPresence';
 
@@ -109,7 +109,7 @@ export function watchPeerPresence(context) {
   const storeTask = scope.createTask('store_presence', () =>
     context.runTransaction(storePresence),
   );
-  keepListening(scope, 'watch_presence', {
+  maintainListener(scope, 'watch_presence', {
     getClient: context.getClient,
     attachListener: (client, observer) =>
       client.watchPresence(link.channelId, link.peerUid, observer),

@@ -93,10 +93,10 @@ export async function createEventDrain(
     task.requestRun();
   });
 
-  const showLastArrival = state =>
+  const setLastRelayedAt = state =>
     store.setState({ lastRelayedAt: state?.lastArrival?.createdAt ?? null });
-  scope.addCleanup(database.onRecordChange(DRAIN_KEY, showLastArrival));
-  showLastArrival(await database.readRecord(DRAIN_KEY));
+  scope.addCleanup(database.onRecordChange(DRAIN_KEY, setLastRelayedAt));
+  setLastRelayedAt(await database.readRecord(DRAIN_KEY));
 
   return task;
 }

@@ -7,7 +7,7 @@ import {
 import { CONFIRMATION_TIMEOUT_MS } from '../protocol/limits';
 import { deriveLinkCode, generateLinkSecret } from '../protocol/linkCode';
 import { getLinkErrorReason } from '../relay/linkErrors';
-import { keepListening } from '../relay/listener';
+import { maintainListener } from '../relay/listener';
 import { readPresenceDocument } from '../relay/presence';
 
 /** The receiver writes its presence a moment after redeeming the code. */
@@ -163,7 +163,7 @@ export function startHandshake(
   }
 
   // The code is created once this listener is live, so no redemption is missed.
-  keepListening(scope, 'watch_new_channel', {
+  maintainListener(scope, 'watch_new_channel', {
     getClient,
     attachListener: (client, observer) =>
       client.watchChannel(channelId, observer),

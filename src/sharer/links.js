@@ -32,7 +32,7 @@ export function createLinks(core, { store, onReply }) {
 
   function openSession(link, storedPresence) {
     const { channelId, linkId, linkedAt, name, platform } = link;
-    const showPresence = presence =>
+    const applyPresence = presence =>
       updateDevice(channelId, {
         name: presence.name,
         lastSeenAt: presence.lastSeenAt,
@@ -56,9 +56,9 @@ export function createLinks(core, { store, onReply }) {
     };
     store.setState(({ devices }) => ({ devices: [...devices, device] }));
     if (storedPresence) {
-      showPresence(storedPresence);
+      applyPresence(storedPresence);
     }
-    session.onPeerPresence(showPresence);
+    session.onPeerPresence(applyPresence);
     return session;
   }
 
@@ -98,26 +98,36 @@ export function createLinks(core, { store, onReply }) {
     });
   }
 
-  function removeLink(channelId, { shouldNotifyPeer }) {
-    return database.runTransaction(async transaction => {
-      if (!sessions.has(channelId)) {
-        return;
-      }
-      const { link, linkStorage } = sessions.get(channelId);
-      if (shouldNotifyPeer) {
-        await unlinkOutbox.addEntry(
-          transaction,
-          link,
-          await linkStorage.loadSharedKey(),
-        );
-      }
-      await services.sms.setLinkIds(
-        listLinkIds().filter(linkId => linkId !== link.linkId),
+  async function deleteLink(transaction, channelId, { shouldNotifyPeer }) {
+    if (!sessions.has(channelId)) {
+      return;
+    }
+    const { link, linkStorage } = sessions.get(channelId);
+    if (shouldNotifyPeer) {
+      await unlinkOutbox.addEntry(
+        transaction,
+        link,
+        await linkStorage.loadSharedKey(),
       );
-      await linkStorage.deleteRecords(transaction);
-      transaction.remove(LINK_KEY_PREFIX + channelId);
-      transaction.afterCommit(() => closeSession(channelId));
-    });
+    }
+    await services.sms.setLinkIds(
+      listLinkIds().filter(linkId => linkId !== link.linkId),
+    );
+    await linkStorage.deleteRecords(transaction);
+    transaction.remove(LINK_KEY_PREFIX + channelId);
+    transaction.afterCommit(() => closeSession(channelId));
+  }
+
+  async function removeLink(channelId, options) {
+    try {
+      await database.runTransaction(transaction =>
+        deleteLink(transaction, channelId, options),
+      );
+    } catch (error) {
+      // The device loses its access even when storage is too full to record that.
+      sessions.get(channelId)?.markBroken();
+      throw error;
+    }
   }
 
   /** Adds `envelope` to the outbox of each intact link that `isRecipient` accepts. */

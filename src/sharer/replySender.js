@@ -60,6 +60,7 @@ export function createReplySender(core, { ledger, links, pause, store }) {
     if (!send) {
       return null;
     }
+    services.foregroundService.extendWakeLock();
     const pauseState = await pause.syncState(transaction);
     const session = links.findSession(send.originChannelId);
     if (session && !serverClock.isSynchronized(MAX_OFFSET_AGE_MS)) {
@@ -86,7 +87,12 @@ export function createReplySender(core, { ledger, links, pause, store }) {
     return send;
   }
 
-  async function callRadio({ sms, attemptNumber }) {
+  /** Returns why the radio did not take the SMS, or null. */
+  async function callRadio({ sms, attemptNumber, sendDeadline }) {
+    // The phone can sleep between the claim and this call.
+    if (serverClock.getTimeMs() > sendDeadline) {
+      return 'expired';
+    }
     const { messageId, address, body, subscriptionId } = sms;
     try {
       await services.sms.sendSms({
@@ -96,22 +102,23 @@ export function createReplySender(core, { ledger, links, pause, store }) {
         body,
         subscriptionId,
       });
+      return null;
     } catch (error) {
-      await database.runTransaction(async transaction => {
-        const send = await ledger.getSend(transaction, messageId);
-        await failSend(
-          transaction,
-          send,
-          RADIO_ERROR_REASONS[error.code] ?? 'radio_error',
-        );
-      });
+      return RADIO_ERROR_REASONS[error.code] ?? 'radio_error';
     }
   }
 
   const task = scope.createTask('send_reply', async () => {
     const send = await database.runTransaction(claimNextSend);
-    if (send) {
-      await callRadio(send);
+    const failureReason = send && (await callRadio(send));
+    if (failureReason) {
+      await database.runTransaction(async transaction => {
+        const claimedSend = await ledger.getSend(
+          transaction,
+          send.sms.messageId,
+        );
+        await failSend(transaction, claimedSend, failureReason);
+      });
     }
   });
   scope.addCleanup(serverClock.onMeasured(task.requestRun));

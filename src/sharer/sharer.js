@@ -28,7 +28,7 @@ export async function loadSharer(core) {
     failedReply: null,
   }));
 
-  function showFailedReply({
+  function setFailedReply({
     sms: { messageId, address, displayName },
     failureReason,
   }) {
@@ -44,7 +44,7 @@ export async function loadSharer(core) {
     onReply: (...replyArguments) => replySender.acceptReply(...replyArguments),
   });
   const linking = createLinking(core, { links, store });
-  const ledger = createSendLedger(core, { links, onFailure: showFailedReply });
+  const ledger = createSendLedger(core, { links, onFailure: setFailedReply });
   const replySender = createReplySender(core, { ledger, links, pause, store });
   const smsForwarder = createSmsForwarder(core, { contactIndex, links });
   const drainTask = await createEventDrain(core, {

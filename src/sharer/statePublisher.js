@@ -84,13 +84,17 @@ export function startStatePublisher(
     }
     const recordKey = session.linkStorage.getRecordKey(PUBLISHED_RECORD);
     for (const { name, envelopes, digest } of await listTopics(transaction)) {
-      const digests = (await transaction.get(recordKey)) ?? {};
-      if (digests[name] !== digest) {
-        for (const { type, payload } of envelopes) {
-          await session.sendEnvelope(transaction, type, payload);
-        }
-        transaction.set(recordKey, { ...digests, [name]: digest });
+      const published = (await transaction.get(recordKey)) ?? {};
+      if (published[name]?.digest === digest) {
+        continue;
       }
+      // An offline receiver must not get a version that has been replaced.
+      await session.cancelEnvelopes(transaction, published[name]?.seqs ?? []);
+      const seqs = [];
+      for (const { type, payload } of envelopes) {
+        seqs.push(await session.sendEnvelope(transaction, type, payload));
+      }
+      transaction.set(recordKey, { ...published, [name]: { digest, seqs } });
     }
   }
 

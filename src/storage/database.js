@@ -25,6 +25,7 @@ const KEY_HASH_LENGTH = 24;
  * @property {(listener: (changes: Map<string, any>) => void) => () => void} onChange
  *   Reports each commit, those of other tabs included. A removed record has the value null.
  * @property {(key: string, listener: (value: any) => void) => () => void} onRecordChange `onChange` for one record.
+ * @property {() => void} reloadWatchedRecords Calls each `onRecordChange` listener with the stored value.
  */
 
 /**
@@ -39,6 +40,7 @@ export async function openDatabase(services, onProblem) {
   const rowCodec = createRowCodec(storageKey);
   const { startSlice, yieldToUi, mapInSlices } = createTimeSlicer(services);
   const changeEmitter = createEmitter();
+  const watchedKeys = new Set();
 
   // The plaintext of a removed record must not stay in memory.
   changeEmitter.subscribe(changes =>
@@ -124,10 +126,13 @@ export async function openDatabase(services, onProblem) {
     readRecord: key => runTransaction(transaction => transaction.get(key)),
     hashKey: text => sha256.hmac(hashingKey, text).slice(0, KEY_HASH_LENGTH),
     onChange: changeEmitter.subscribe,
-    onRecordChange: (key, listener) =>
-      changeEmitter.subscribe(
+    onRecordChange(key, listener) {
+      watchedKeys.add(key);
+      return changeEmitter.subscribe(
         changes => changes.has(key) && listener(changes.get(key)),
-      ),
+      );
+    },
+    reloadWatchedRecords: () => emitExternalChanges([...watchedKeys]),
     close: storage.onKeysChanged(emitExternalChanges),
   };
 }

@@ -14,6 +14,7 @@ import {
   listSentBodies,
   SAMPLE_REPLY,
   waitForEnvelopes,
+  waitForWarning,
 } from './support';
 
 const waitForChannelState = (channelId, state) =>
@@ -124,4 +125,23 @@ test('stays paused when the relay marks the channel active', async () => {
 
   await waitForChannelState(channelId, 'paused');
   expect(fakeSms.receiveSms({ address: ADDRESS, body: 'Private' })).toBeNull();
+});
+
+test('sends a reply that follows a resume while the channel is still paused', async () => {
+  const { channelId, receiver, receiverDevice, sharer, sharerDevice } =
+    await createIdlePair();
+  await sharer.setPaused(true);
+  await waitForChannelState(channelId, 'paused');
+  await waitUntil(() => getPhoneState(receiver).isPaused);
+  const setLinkState = jest
+    .spyOn(sharerDevice.relayClient, 'setLinkState')
+    .mockRejectedValue(new Error('cold start'));
+  await sharer.setPaused(false);
+  await waitUntil(() => !getPhoneState(receiver).isPaused);
+
+  const { id } = await receiver.sendReply(SAMPLE_REPLY);
+  await waitForWarning(receiverDevice, { code: 'permission-denied' });
+  setLinkState.mockRestore();
+
+  expect((await waitForFinalStatus(receiver, id)).status).toBe('delivered');
 });

@@ -102,3 +102,21 @@ test('removes the contacts from the receiver when sharing is turned off', async 
   const keys = Object.keys(receiverDevice.fakes.storage.dumpRows());
   expect(keys.filter(key => key.includes('/contacts/'))).toHaveLength(1);
 });
+
+test('withdraws an undelivered contact list when sharing is turned off', async () => {
+  const { sharerDevice } = await createIdlePair({ contacts: CONTACTS });
+  const { fakes, runtime } = sharerDevice;
+  const countOutboxEntries = () =>
+    Object.keys(fakes.storage.dumpRows()).filter(key =>
+      key.includes('/outbox/'),
+    ).length;
+  await waitUntil(() => countOutboxEntries() === 0);
+  fakes.network.setOnline(false);
+  await runtime.updateSettings({ isContactSharingEnabled: true });
+  await waitUntil(() => countOutboxEntries() === 3);
+
+  await runtime.updateSettings({ isContactSharingEnabled: false });
+
+  await waitUntil(() => countOutboxEntries() < 3);
+  expect(countOutboxEntries()).toBe(1);
+});

@@ -59,3 +59,11 @@ export function relaySms({ fakeSms, receiverDevice }, body, fields) {
   const id = fakeSms.receiveSms({ address: ADDRESS, body, ...fields });
   return waitForMessage(receiverDevice.receiver, { id });
 }
+
+/** Sends one reply to a radio that reports only what the test tells it to. */
+export async function sendToManualRadio(reply = SAMPLE_REPLY) {
+  const pair = await createLinkedPair();
+  pair.fakeSms.setResultMode('manual');
+  const { id } = await pair.receiver.sendReply(reply);
+  return { ...pair, id, radioCall: await waitForRadioCall(pair.fakeSms) };
+}

@@ -95,3 +95,31 @@ test('finishes the wipe of a receiver that was killed during it', async () => {
   await receiverDevice.receiver.syncMessages();
   expect(listLinkRows()).toEqual([]);
 });
+
+test('stops serving a device whose unlink could not be stored', async () => {
+  const { channelId, sharer, sharerDevice } = await createIdlePair();
+  sharerDevice.fakes.storage.setFull(true);
+
+  await expect(sharer.unlinkDevice(channelId)).rejects.toMatchObject({
+    reason: 'storage_failed',
+  });
+
+  expect(sharer.store.getState().devices[0].isBroken).toBe(true);
+});
+
+test('follows an unlink that a suspended tab was not told of', async () => {
+  const { receiver, receiverDevice } = await createIdlePair({
+    receiverOptions: { platform: 'web' },
+  });
+  const { network, visibility } = receiverDevice.fakes;
+  network.setOnline(false);
+  visibility.setVisible(false);
+  const otherTab = await receiverDevice.openTab();
+  jest.spyOn(otherTab.fakes.storage, 'publishChangedKeys').mockImplementation();
+  await otherTab.receiver.unlinkDevice();
+
+  visibility.setVisible(true);
+
+  await waitForLinkStatus(receiver, 'none');
+  expect(receiver.store.getState().phone.name).toBeNull();
+});
