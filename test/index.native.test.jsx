@@ -1,10 +1,11 @@
 import { render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { deleteApp, getApps } from 'firebase/app';
+import { getAuth } from 'firebase/auth';
 import { AppRegistry, Platform } from 'react-native';
 import { createFakeServices } from '../dev/fakes/fakeServices';
 import { HEADLESS_TASK_KEY } from '../src/platform/headlessTask';
-import { WAIT_TIMEOUT_MS } from './support/waitUntil';
+import { WAIT_TIMEOUT_MS, waitUntil } from './support/waitUntil';
 
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
@@ -89,6 +90,14 @@ test('the production entry opens the role choice', async () => {
       { timeout: WAIT_TIMEOUT_MS },
     ),
   ).toBeOnTheScreen();
+});
+
+test('the production entry signs in anonymously', async () => {
+  await runtime.services.loadRelayClient();
+
+  const user = await waitUntil(() => getAuth().currentUser);
+
+  expect(user.isAnonymous).toBe(true);
 });
 
 test('the production entry registers the headless task', () => {

@@ -1,4 +1,3 @@
-import { createRelayClient } from '../relay/relayClient';
 import { createAndroidServices } from './androidServices';
 import { createClipboardService } from './clipboard';
 import { createClockService } from './clock';
@@ -13,6 +12,7 @@ import { createNotificationService } from './notifications';
 import { createPermissionService } from './permissions';
 import { createPushService } from './push';
 import QrScanner from './QrScanner';
+import { createRelayLoader } from './relayLoader';
 import { createScreenLockService } from './screenLock';
 import { createSecureStorageService } from './secureStorage';
 import { createStorageService } from './storage';
@@ -22,15 +22,15 @@ import { createVisibilityService } from './visibility';
 /** @returns {import('../types/ServiceTypes').Services} */
 export function createPlatformServices() {
   const secureStorage = createSecureStorageService();
-  let relayClient;
+  const clock = createClockService();
   return {
-    async loadRelayClient() {
-      relayClient ??= createRelayClient(initializeFirebase(FIREBASE_CONFIG));
-      return relayClient;
-    },
+    loadRelayClient: createRelayLoader(
+      () => initializeFirebase(FIREBASE_CONFIG),
+      clock,
+    ),
     storage: createStorageService(),
     secureStorage,
-    clock: createClockService(),
+    clock,
     network: createNetworkService(),
     visibility: createVisibilityService(),
     device: createDeviceService(),
