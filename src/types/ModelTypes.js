@@ -110,7 +110,7 @@
  *
  * @typedef {'malformed' | 'expired' | 'already_used' | 'no_network'
  *   | 'link_limit' | 'wrong_role' | 'rate_limited' | 'cancelled'
- *   | 'storage_failed' | 'unknown'} LinkErrorReason
+ *   | 'load_failed' | 'storage_failed' | 'unknown'} LinkErrorReason
  */
 
 export {};

@@ -11,6 +11,9 @@
  * @property {import('i18next').i18n} i18n Follows `settings.language`.
  * @property {Store<RuntimeState>} store
  * @property {() => Promise<void>} start Idempotent. Needs no network and never rejects.
+ *   In `role_deferred`, it waits for `loadReceiver` to succeed.
+ * @property {() => Promise<import('./ReceiverTypes').Receiver | null>} loadReceiver Finishes a deferred start first; rejects with `load_failed`.
+ * @property {() => void} preloadReceiver Runs `loadReceiver` with backoff. Requires `role_deferred`.
  * @property {() => void} stop
  * @property {(changes: Partial<Settings>) => Promise<void>} updateSettings
  * @property {(role: Settings['role']) => Promise<void>} chooseRole Null returns to the role choice. Requires that no link exists.
@@ -23,8 +26,9 @@
 
 /**
  * @typedef {object} RuntimeState
- * @property {'loading' | 'ready' | 'storage_failed' | 'key_missing' | 'unsupported_format'} status
- *   `storage_failed` is retried with backoff.
+ * @property {'loading' | 'role_deferred' | 'ready' | 'load_failed' | 'storage_failed' | 'key_missing' | 'unsupported_format'} status
+ *   In `role_deferred`, a new browser shows Link Paste before the role's code has loaded.
+ *   `load_failed` and `storage_failed` are retried with backoff.
  * @property {Settings} settings
  * @property {boolean} isOffline There is no network, or sign-in is failing.
  * @property {'storage_failed' | 'corrupt_record' | null} storageProblem
