@@ -21,8 +21,14 @@ function getBatteryState(battery) {
 export default function PhoneStatusCard({ phone }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { battery, isPaused, issues } = phone;
+  const { battery, isPaused, issues, reachability, sims } = phone;
   const batteryState = battery && getBatteryState(battery);
+  const isHealthy =
+    reachability !== 'offline' &&
+    !isPaused &&
+    issues.length === 0 &&
+    sims.length > 0 &&
+    !isBatteryLow(battery);
   return (
     <TonalCard>
       {isPaused ? (
@@ -47,7 +53,7 @@ export default function PhoneStatusCard({ phone }) {
           description={t(`simPhone.${batteryState}`)}
         />
       )}
-      {issues.length === 0 && (
+      {isHealthy && (
         <ListRow
           icon="check-circle-outline"
           title={t('simPhone.noIssuesTitle')}

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useReachability from '../hooks/useReachability';
 import useTimeFormat from '../hooks/useTimeFormat';
-import { joinDetails } from '../utils/joinDetails';
 import DirectionalText from './DirectionalText';
 import IconTile from './IconTile';
 import ReachabilityLine from './ReachabilityLine';
+import SecondaryText from './SecondaryText';
 
 /** The SIM phone's name, whether it is online and when it was last seen. */
 export default function PhoneSummary({ phone }) {
@@ -26,14 +26,13 @@ export default function PhoneSummary({ phone }) {
         style={styles.name}
       />
       <ReachabilityLine>
-        {joinDetails([
-          t(`simPhone.reachability.${reachability}`),
-          phone.lastSeenAt &&
-            t('simPhone.lastSeen', {
-              timeAgo: formatTimeAgo(phone.lastSeenAt),
-            }),
-        ])}
+        {t(`simPhone.reachability.${reachability}`)}
       </ReachabilityLine>
+      {phone.lastSeenAt !== null && (
+        <SecondaryText variant="bodySmall" style={styles.lastSeen}>
+          {t('simPhone.lastSeen', { timeAgo: formatTimeAgo(phone.lastSeenAt) })}
+        </SecondaryText>
+      )}
     </View>
   );
 }
@@ -41,4 +40,5 @@ export default function PhoneSummary({ phone }) {
 const styles = StyleSheet.create({
   summary: { alignItems: 'center', gap: 4, paddingVertical: 8 },
   name: { marginTop: 8, textAlign: 'center' },
+  lastSeen: { textAlign: 'center' },
 });

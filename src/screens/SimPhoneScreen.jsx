@@ -9,6 +9,7 @@ import ScreenHeader from '../components/ScreenHeader';
 import SectionTitle from '../components/SectionTitle';
 import TonalCard from '../components/TonalCard';
 import useGoBack from '../hooks/useGoBack';
+import useReachability from '../hooks/useReachability';
 import useReceiverState from '../hooks/useReceiverState';
 
 export default function SimPhoneScreen() {
@@ -16,6 +17,7 @@ export default function SimPhoneScreen() {
   const { colors } = useTheme();
   const goBack = useGoBack();
   const phone = useReceiverState(state => state.phone);
+  const isOnline = useReachability() === 'online';
 
   return (
     <Screen
@@ -41,7 +43,9 @@ export default function SimPhoneScreen() {
         </>
       )}
 
-      <SectionTitle>{t('simPhone.statusSection')}</SectionTitle>
+      <SectionTitle>
+        {t(isOnline ? 'simPhone.statusSection' : 'simPhone.lastKnownSection')}
+      </SectionTitle>
       <PhoneStatusCard phone={phone} />
 
       <SectionTitle>{t('simPhone.simSection')}</SectionTitle>

@@ -120,6 +120,22 @@ describe('on the status screen', () => {
     expect(await screen.findByText(/^No answer/)).toBeOnTheScreen();
   });
 
+  test('marks the status of an offline phone as the last known one', async () => {
+    await stopSimPhone(await renderSimPhone());
+
+    expect(await screen.findByText('Last known status')).toBeOnTheScreen();
+  });
+
+  test('does not say "All set" while sharing is paused', async () => {
+    const { sharer } = await renderSimPhone();
+    await screen.findByText('All set');
+
+    await sharer.setPaused(true);
+
+    await screen.findByText('Sharing is paused');
+    expect(screen.queryByText('All set')).not.toBeOnTheScreen();
+  });
+
   test('disables the test while this device is offline', async () => {
     const { receiverDevice } = await renderSimPhone();
 
