@@ -9,6 +9,21 @@ import {
   stopSimPhone,
 } from './messagingSupport';
 
+/** Android's `RESULT_ERROR_FDN_CHECK_FAILURE`. */
+const FIXED_DIALLING_RESULT_CODE = 6;
+
+/** Changes the next reply after the receiver has validated it. */
+function overrideNextReply({ messages }, fields) {
+  const { addMessages } = messages;
+  jest
+    .spyOn(messages, 'addMessages')
+    .mockImplementationOnce((transaction, [entry]) =>
+      addMessages(transaction, [
+        { ...entry, message: { ...entry.message, ...fields } },
+      ]),
+    );
+}
+
 test.each([
   ['none', 'Waiting to send'],
   ['sent', 'Sent'],
@@ -37,6 +52,31 @@ test.each([
   await sendBody('Two parts. '.repeat(20));
 
   expect(await screen.findByText(expectedReason)).toBeOnTheScreen();
+});
+
+test.each([
+  ['Too long to send', { body: 'a'.repeat(1531) }],
+  ['Number not valid', { address: 'NorthBank' }],
+])('gives the SIM phone\'s refusal "%s"', async (expectedReason, fields) => {
+  const { receiver } = await renderConversation();
+  overrideNextReply(receiver, fields);
+
+  await sendBody('Hi');
+
+  expect(await screen.findByText(expectedReason)).toBeOnTheScreen();
+});
+
+test('says when Android does not allow the number', async () => {
+  const { fakeSms } = await renderConversation();
+  fakeSms.setResultMode('manual');
+  await sendBody('Hi');
+  await waitUntil(() => fakeSms.listRadioCalls().length === 1);
+
+  fakeSms.reportSent(fakeSms.listRadioCalls()[0], {
+    resultCode: FIXED_DIALLING_RESULT_CODE,
+  });
+
+  expect(await screen.findByText('Number not allowed')).toBeOnTheScreen();
 });
 
 test('fails when the SIM phone is not reached in 10 minutes', async () => {
