@@ -14,6 +14,9 @@ import SimPicker from './SimPicker';
 
 const MAX_LINE_COUNT = 6;
 
+/** About two lines on a phone. A longer text gets more of the pill's width. */
+const MAX_SHORT_BODY_LENGTH = 40;
+
 /**
  * The field, SIM chip and Send button. It owns the text, so that typing
  * re-renders nothing else. `ref` receives `{ simSlot, focusInput }`.
@@ -43,6 +46,7 @@ export default function Composer({
     onBodyChange,
   );
   const hasText = body.trim() !== '';
+  const isLongBody = body.length > MAX_SHORT_BODY_LENGTH;
   const simChoice = useSimChoice(preferredSlot, hasText);
   const { sims, simSlot, isSimPresent, chooseSlot } = simChoice;
   const isTooLong = exceedsSegmentLimit(body);
@@ -89,7 +93,12 @@ export default function Composer({
             onBlur={() => setIsFocused(false)}
           />
           {sims.length > 1 && (
-            <SimPicker sims={sims} simSlot={simSlot} onChoose={chooseSlot} />
+            <SimPicker
+              sims={sims}
+              simSlot={simSlot}
+              prefersCompact={isLongBody}
+              onChoose={chooseSlot}
+            />
           )}
         </View>
         <View style={styles.sendColumn}>

@@ -1,5 +1,5 @@
-import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
-import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
+import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import useComposerInputStyle from '../hooks/useComposerInputStyle';
 import useHasMouse from '../hooks/useHasMouse';
@@ -43,9 +43,9 @@ export default function ComposerInput({
   ...inputProps
 }) {
   const { direction } = useTheme();
-  const { width } = useWindowDimensions();
   const hasMouse = useHasMouse();
   const style = useComposerInputStyle(maxLineCount);
+  const [width, setWidth] = useState(0);
   const textareaRef = useRef(null);
   useImperativeHandle(ref, () => textareaRef.current, []);
   useLayoutEffect(() => moveCaretToEnd(textareaRef.current), []);
@@ -69,6 +69,7 @@ export default function ComposerInput({
       autoFocus={prefersFocus && hasMouse}
       value={value}
       onKeyPress={handleKeyPress}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
       style={[style, styles.input]}
     />
   );

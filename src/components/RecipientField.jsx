@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useIsBrowser from '../hooks/useIsBrowser';
+import useIsRtl from '../hooks/useIsRtl';
 import { getTextDirection } from '../i18n/bidi';
 import AppIconButton from './AppIconButton';
 import TextField from './TextField';
@@ -9,6 +10,7 @@ import TextField from './TextField';
 export default function RecipientField({ value, ...fieldProps }) {
   const { t } = useTranslation();
   const isBrowser = useIsBrowser();
+  const isRtl = useIsRtl();
   const [isDialPad, setIsDialPad] = useState(false);
   return (
     <TextField
@@ -19,6 +21,8 @@ export default function RecipientField({ value, ...fieldProps }) {
       placeholder={t('compose.recipientPlaceholder')}
       value={value}
       direction={value === '' ? undefined : getTextDirection(value)}
+      // The text stays beside its label, whatever its own direction.
+      inputStyle={{ textAlign: isRtl ? 'right' : 'left' }}
       inputMode={isDialPad ? 'tel' : 'text'}
       autoCapitalize="words"
       autoComplete="off"

@@ -1,6 +1,7 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import useIsWide from '../hooks/useIsWide';
 import { RADIUS } from '../theme';
 import ActionMenu from './ActionMenu';
 import TonalChip from './TonalChip';
@@ -9,10 +10,12 @@ import TonalChip from './TonalChip';
 const MIN_FULL_LABEL_WIDTH = 340;
 
 /** The composer's SIM chip and the menu that it opens. */
-function SimPicker({ sims, simSlot, onChoose }) {
+function SimPicker({ sims, simSlot, prefersCompact, onChoose }) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const isCompact = width / fontScale < MIN_FULL_LABEL_WIDTH;
+  const isWide = useIsWide();
+  const isCompact =
+    (prefersCompact && !isWide) || width / fontScale < MIN_FULL_LABEL_WIDTH;
   const [isOpen, setIsOpen] = useState(false);
   const actions = sims.map(({ slotIndex, carrierLabel }) => ({
     icon: 'sim-outline',

@@ -12,7 +12,7 @@ import useRegionCode from './useRegionCode';
 export default function useRecipientInput() {
   const { t } = useTranslation();
   const regionCode = useRegionCode();
-  const [{ text, picked, error }, setInput] = useState({ text: '' });
+  const [{ text, picked, errorKey }, setInput] = useState({ text: '' });
   const recipient = picked ?? parseRecipient(text, regionCode);
 
   const pickRecipient = useCallback(
@@ -28,10 +28,10 @@ export default function useRecipientInput() {
     if (recipient === null) {
       setInput({
         text,
-        error:
+        errorKey:
           text.trim() === ''
-            ? t('compose.recipientMissing')
-            : t('compose.recipientInvalid'),
+            ? 'compose.recipientMissing'
+            : 'compose.recipientInvalid',
       });
     }
     return recipient !== null;
@@ -44,7 +44,7 @@ export default function useRecipientInput() {
     validateRecipient,
     fieldProps: {
       value: text,
-      error,
+      error: errorKey && t(errorKey),
       hint:
         picked?.displayName &&
         isolateLeftToRight(formatAddress(picked.address, regionCode)),
