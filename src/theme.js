@@ -14,7 +14,7 @@ export const MONOSPACE_FONT_FAMILY = Platform.select({
 });
 
 const WEB_FONT_FAMILY =
-  '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, "Noto Sans", system-ui, sans-serif';
+  '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, "Noto Sans", "Noto Sans Arabic", system-ui, sans-serif';
 
 /** Nastaliq script stacks letters and is clipped at Material's line heights. */
 const URDU_LINE_HEIGHT_RATIO = 1.9;
@@ -101,6 +101,7 @@ export function createTheme({ palette, isDark, isMotionReduced, language }) {
       ...(isDark ? DARK_COLORS : LIGHT_COLORS),
       card: scheme.elevation.level1,
       header: scheme.elevation.level2,
+      inboundBubble: isDark ? scheme.elevation.level5 : scheme.elevation.level2,
     },
     fonts: Object.fromEntries(
       Object.entries(configureFonts()).map(([variant, font]) => [

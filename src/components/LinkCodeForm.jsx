@@ -7,6 +7,8 @@ import AppButton from './AppButton';
 import TextField from './TextField';
 import TonalCard from './TonalCard';
 
+const CODE_PLACEHOLDER = 'XXXX XXXX XXXX XXXX XXXX XXXX';
+
 export default function LinkCodeForm({ submitLabel, onScanPress }) {
   const { t } = useTranslation();
   const { isLinking, error, submitCode, setErrorReason } = useLinkAttempt();
@@ -29,6 +31,7 @@ export default function LinkCodeForm({ submitLabel, onScanPress }) {
     <TonalCard style={styles.card}>
       <TextField
         label={t('linkPaste.field')}
+        placeholder={CODE_PLACEHOLDER}
         value={text}
         error={error?.title}
         hint={error?.hint ?? t('linkPaste.hint')}

@@ -93,8 +93,8 @@ export default function LinkedDeviceCard({ device }) {
             date: formatDate(device.linkedAt),
           })}
         </SecondaryText>
-        {isNarrow && unlinkButton}
       </ListRow>
+      {isNarrow && unlinkButton}
       <ConfirmDialog
         isOpen={isConfirming}
         title={t('linkedDevices.unlinkTitle', { deviceName })}
@@ -115,6 +115,6 @@ const styles = StyleSheet.create({
   status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   statusText: { flexShrink: 1 },
   dot: { width: 8, height: 8, borderRadius: 4 },
-  stackedAction: { alignSelf: 'flex-end', margin: -8, marginTop: 0 },
+  stackedAction: { alignSelf: 'flex-end', marginTop: -12, marginEnd: 8 },
   trailingAction: { maxWidth: '40%', marginHorizontal: -8 },
 });

@@ -16,7 +16,7 @@ function getBubbleColors(theme, message, isHighlighted) {
   }
   return message.direction === 'out'
     ? { background: colors.primary, foreground: colors.onPrimary }
-    : { background: colors.elevation.level2, foreground: colors.onSurface };
+    : { background: colors.inboundBubble, foreground: colors.onSurface };
 }
 
 export default function MessageBubble({

@@ -26,17 +26,19 @@ export default function NoticeBanner({
   const { background, foreground } = getToneColors(useTheme(), tone);
   return (
     <View style={[styles.banner, { backgroundColor: background }, style]}>
-      <AppIcon name={icon} color={foreground} />
       <View style={styles.content}>
         <View accessible role="alert" aria-live="polite" style={styles.message}>
-          {title && (
-            <Text variant="titleSmall" style={{ color: foreground }}>
-              {title}
+          <AppIcon name={icon} color={foreground} />
+          <View style={styles.text}>
+            {title && (
+              <Text variant="titleSmall" style={{ color: foreground }}>
+                {title}
+              </Text>
+            )}
+            <Text variant="bodyMedium" style={{ color: foreground }}>
+              {text}
             </Text>
-          )}
-          <Text variant="bodyMedium" style={{ color: foreground }}>
-            {text}
-          </Text>
+          </View>
         </View>
         {onAction && (
           <AppButton
@@ -44,6 +46,7 @@ export default function NoticeBanner({
             label={actionLabel}
             color={foreground}
             onPress={onAction}
+            style={styles.action}
           />
         )}
       </View>
@@ -76,5 +79,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 170, padding: 12 },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 194,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  text: { flex: 1, padding: 12 },
+  action: { marginVertical: -4 },
 });

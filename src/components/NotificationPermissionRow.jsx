@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import useAction from '../hooks/useAction';
 import useNotifier from '../hooks/useNotifier';
@@ -32,35 +32,41 @@ export default function NotificationPermissionRow() {
   const displayState = getDisplayState(permissionStatus, device.platform);
   const isGranted = displayState === 'granted';
   return (
-    <ListRow
-      leading={
-        <AppIcon
-          name={isGranted ? 'bell-outline' : 'bell-off-outline'}
-          color={isGranted ? undefined : colors.error}
-        />
-      }
-      title={t(`settings.notifications.${displayState}.title`)}
-      description={t(`settings.notifications.${displayState}.description`)}>
-      {displayState === 'off' && (
-        <AppButton
-          mode="tonal"
-          label={t('settings.notifications.turnOn')}
-          onPress={() => runAction(() => notifier.requestPermission())}
-          style={styles.action}
-        />
-      )}
-      {displayState === 'blocked' && (
-        <AppButton
-          mode="tonal"
-          label={t('common.openSettings')}
-          onPress={() => openSettings('notifications')}
-          style={styles.action}
-        />
-      )}
-    </ListRow>
+    <>
+      <ListRow
+        leading={
+          <AppIcon
+            name={isGranted ? 'bell-outline' : 'bell-off-outline'}
+            color={isGranted ? undefined : colors.error}
+          />
+        }
+        title={t(`settings.notifications.${displayState}.title`)}
+        description={t(`settings.notifications.${displayState}.description`)}
+      />
+      <View style={styles.actions}>
+        {displayState === 'off' && (
+          <AppButton
+            mode="tonal"
+            label={t('settings.notifications.turnOn')}
+            onPress={() => runAction(() => notifier.requestPermission())}
+            style={styles.action}
+          />
+        )}
+        {displayState === 'blocked' && (
+          <AppButton
+            mode="tonal"
+            label={t('common.openSettings')}
+            onPress={() => openSettings('notifications')}
+            style={styles.action}
+          />
+        )}
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  action: { alignSelf: 'flex-start', marginTop: 10 },
+  // The button lines up with the row's text.
+  actions: { alignItems: 'flex-start', paddingStart: 54, paddingEnd: 16 },
+  action: { marginBottom: 8 },
 });

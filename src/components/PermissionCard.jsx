@@ -10,8 +10,14 @@ import TonalCard from './TonalCard';
  *
  * @param {object} props
  * @param {object} [props.statuses] Adds each step's outcome.
+ * @param {boolean} [props.isCompact] Leaves out each step's reason.
  */
-export default function PermissionCard({ steps, statuses, isCurrent = false }) {
+export default function PermissionCard({
+  steps,
+  statuses,
+  isCurrent = false,
+  isCompact = false,
+}) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   if (steps.length === 0) {
@@ -45,7 +51,7 @@ export default function PermissionCard({ steps, statuses, isCurrent = false }) {
           key={name}
           icon={icon}
           title={t(`permissions.steps.${name}.title`)}
-          description={t(`permissions.steps.${name}.reason`)}
+          description={!isCompact && t(`permissions.steps.${name}.reason`)}
           color={isCurrent ? colors.onPrimaryContainer : undefined}
           trailing={statuses && renderOutcome(statuses[name])}
           style={styles.row}

@@ -1,13 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Text } from 'react-native-paper';
 import { PERMISSION_STEPS } from '../utils/permissionSteps';
 import PermissionCard from './PermissionCard';
 import SecondaryText from './SecondaryText';
 
+/** In a shorter window, scaled by font size, answered steps would push the current one out of view. */
+const MIN_FULL_LIST_HEIGHT = 720;
+
 /** The disclosure, and the answered, current and remaining permissions. */
 export default function PermissionChecklist({ currentStep, statuses }) {
   const { t } = useTranslation();
+  const { height, fontScale } = useWindowDimensions();
   const stepIndex = currentStep
     ? PERMISSION_STEPS.indexOf(currentStep)
     : PERMISSION_STEPS.length;
@@ -26,6 +30,7 @@ export default function PermissionChecklist({ currentStep, statuses }) {
       <PermissionCard
         steps={PERMISSION_STEPS.slice(0, stepIndex)}
         statuses={statuses}
+        isCompact={height / fontScale < MIN_FULL_LIST_HEIGHT}
       />
       {currentStep && <PermissionCard steps={[currentStep]} isCurrent />}
       <PermissionCard steps={PERMISSION_STEPS.slice(stepIndex + 1)} />

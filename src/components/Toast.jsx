@@ -33,7 +33,7 @@ export default function Toast({ toast, onHide }) {
     <View
       style={[
         styles.toast,
-        !toast.onAction && styles.passive,
+        toast.onAction ? styles.snackbar : styles.pill,
         { backgroundColor: colors.inverseSurface },
       ]}>
       <Text
@@ -58,9 +58,12 @@ const styles = StyleSheet.create({
     maxWidth: MAX_CONTENT_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',
-    borderRadius: RADIUS.card,
-    paddingHorizontal: 6,
   },
-  passive: { pointerEvents: 'none' },
-  text: { flexShrink: 1, padding: 14 },
+  snackbar: { width: '100%', borderRadius: RADIUS.card, paddingHorizontal: 4 },
+  pill: {
+    borderRadius: RADIUS.sheet,
+    paddingHorizontal: 10,
+    pointerEvents: 'none',
+  },
+  text: { flexGrow: 1, flexShrink: 1, padding: 14 },
 });

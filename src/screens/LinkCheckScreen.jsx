@@ -47,7 +47,7 @@ export default function LinkCheckScreen() {
         </View>
         <View style={styles.actions}>
           <AppButton
-            mode="tonal"
+            mode="text"
             label={t('checkNumber.differ')}
             onPress={reportMismatch}
           />
@@ -65,5 +65,5 @@ export default function LinkCheckScreen() {
 const styles = StyleSheet.create({
   progress: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   progressText: { flexShrink: 1 },
-  actions: { width: 286, gap: 8, marginTop: 8 },
+  actions: { alignItems: 'center', marginTop: 8 },
 });
