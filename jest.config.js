@@ -1,3 +1,6 @@
+const path = require('node:path');
+const firestorePackage = require('@firebase/firestore/package.json');
+
 const ES_MODULE_PACKAGES = [
   '@devvie',
   '@expo',
@@ -23,6 +26,15 @@ const TRANSFORM_IGNORE_PATTERNS = [
   `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
 ];
 
+/**
+ * This build uses WebChannel, as phones do. The Node build uses gRPC, whose
+ * listen streams to the emulator sometimes stall for a minute.
+ */
+const FIRESTORE_WEBCHANNEL_BUILD = path.join(
+  path.dirname(require.resolve('@firebase/firestore/package.json')),
+  firestorePackage.exports['.'].browser.require,
+);
+
 /** Directories whose tests run in plain Node, without React Native. */
 const NODE_DIRECTORIES = ['build', 'functions', 'rules'];
 
@@ -30,6 +42,7 @@ function createPhoneProject(platform, { testMatch, ignoredPatterns = [] }) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    moduleNameMapper: { '^@firebase/firestore$': FIRESTORE_WEBCHANNEL_BUILD },
     testEnvironment: '<rootDir>/test/support/phoneEnvironment.js',
     setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.js'],
     transform: {
