@@ -19,7 +19,13 @@ export default function DirectionalText({ text, query, style, ...textProps }) {
     theme.direction === 'rtl' && direction === 'ltr' ? LEFT_TO_RIGHT_MARK : '';
   const content = prefix + isolateNumbers(text, direction);
   return (
-    <Text {...textProps} style={[{ writingDirection: direction }, style]}>
+    <Text
+      {...textProps}
+      style={[
+        { writingDirection: direction },
+        textProps.numberOfLines === 1 && styles.singleLine,
+        style,
+      ]}>
       {query ? renderMatches(content, query, theme.colors) : content}
     </Text>
   );
@@ -42,5 +48,7 @@ function renderMatches(text, query, colors) {
 }
 
 const styles = StyleSheet.create({
+  // A truncated line is clipped to its box, and Arabic dots hang below the line.
+  singleLine: { paddingVertical: 4, marginVertical: -4 },
   match: { fontWeight: '700' },
 });

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import BrandMark from '../components/BrandMark';
 import CameraNotice from '../components/CameraNotice';
 import InstallSteps from '../components/InstallSteps';
 import LinkCodeForm from '../components/LinkCodeForm';
@@ -47,6 +48,7 @@ export default function LinkPasteScreen({ navigation, route }) {
           <ScreenHeader title={t('linkPaste.title')} onBack={goBack} />
         )
       }>
+      {isBrowser && isWide && <BrandMark />}
       <View
         style={[
           styles.columns,

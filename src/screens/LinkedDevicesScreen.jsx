@@ -92,6 +92,7 @@ export default function LinkedDevicesScreen({ navigation }) {
         />
       }>
       <SharingSummary />
+      <SharerNotices />
       <TonalCard>
         <SwitchRow
           icon="pause-circle-outline"
@@ -101,7 +102,6 @@ export default function LinkedDevicesScreen({ navigation }) {
           onChange={setPaused}
         />
       </TonalCard>
-      <SharerNotices />
       <SectionTitle>
         {t('linkedDevices.deviceCount', {
           deviceCount: devices.length,
