@@ -22,7 +22,9 @@ const BATCH_SIZE = 250;
 export function createEnvelopeReader(context, onAcknowledged) {
   const { link, linkStorage, services, runTransaction } = context;
   const peerRole = PEER_ROLES[link.role];
+  const lastBatchKey = linkStorage.getRecordKey('lastStoredSeqs');
   let queuedDocuments = [];
+  let isFirstRun = true;
   let hasNewAcknowledgements = false;
 
   /** @returns {Promise<OpenedEnvelope[]>} */
@@ -49,22 +51,42 @@ export function createEnvelopeReader(context, onAcknowledged) {
   async function storeDocuments(transaction, documents) {
     const envelopes = await openDocuments(transaction, documents);
     await context.handlers.applyEnvelopes(transaction, envelopes);
-    return envelopes.map(envelope => envelope.seq);
+    const seqs = envelopes.map(envelope => envelope.seq);
+    if (seqs.length > 0) {
+      transaction.set(lastBatchKey, seqs);
+    }
+    return seqs;
+  }
+
+  /** A second commit, because on iOS a large delivery record can land without the batch. */
+  function acknowledgeSeqs(seqs) {
+    return runTransaction(transaction =>
+      linkStorage.updateDeliveryState(transaction, state => ({
+        ackedRanges: addToRanges(state.ackedRanges, seqs),
+      })),
+    );
+  }
+
+  /** After a kill between the two commits, a repeat could restore a deleted message. */
+  async function acknowledgeLastBatch() {
+    const seqs = await context.database.readRecord(lastBatchKey);
+    if (seqs !== null) {
+      await acknowledgeSeqs(seqs);
+    }
   }
 
   const task = context.scope.createTask('read_envelopes', async () => {
+    if (isFirstRun) {
+      await acknowledgeLastBatch();
+      isFirstRun = false;
+    }
     while (queuedDocuments.length > 0) {
       const documents = queuedDocuments.slice(0, BATCH_SIZE);
       const seqs = await runTransaction(transaction =>
         storeDocuments(transaction, documents),
       );
-      // A second commit, because one commit is not atomic on iOS.
       if (seqs.length > 0) {
-        await runTransaction(transaction =>
-          linkStorage.updateDeliveryState(transaction, state => ({
-            ackedRanges: addToRanges(state.ackedRanges, seqs),
-          })),
-        );
+        await acknowledgeSeqs(seqs);
         hasNewAcknowledgements = true;
       }
       queuedDocuments = queuedDocuments.filter(

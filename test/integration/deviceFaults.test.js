@@ -231,3 +231,19 @@ describe('when a message record is corrupt', () => {
     expect(getRuntimeState(device).storageProblem).toBe('corrupt_record');
   });
 });
+
+test('does not restore a cleared message that was stored just before a kill', async () => {
+  const pair = await createIdlePair();
+  const { receiverDevice } = pair;
+  pair.receiver.onMessagesReceived(receiverDevice.killProcess);
+  pair.fakeSms.receiveSms({ address: ADDRESS, body: 'Cleared' });
+  await waitUntil(() => !receiverDevice.isAlive());
+  receiverDevice.fakes.network.setOnline(false);
+  await receiverDevice.restartProcess();
+  await receiverDevice.receiver.messages.clearMessages();
+
+  receiverDevice.fakes.network.setOnline(true);
+
+  await relaySms(pair, 'After');
+  expect(await listBodies(receiverDevice.receiver)).toEqual(['After']);
+});
