@@ -10,8 +10,10 @@ import { createModel } from './model';
 
 export const ADDRESS = '+12025550119';
 
-/** Delivery after the last fault takes two exchanges; the rest allow for backoff. */
 const MAX_EXCHANGE_COUNT = 12;
+
+/** After this many, time is advanced so that timeouts and backoffs end. */
+const EXCHANGES_BEFORE_TIMEOUTS = 3;
 
 /** Reports to the model each failure that `device` would show. */
 function watchFailures(system, device) {
@@ -71,18 +73,17 @@ async function endFaults(system) {
   await system.sharerDevice.sharer.setPaused(false);
 }
 
-/** Does what opening each receiver does, and returns their messages. */
+/** Does what opening each receiver does. */
 function exchangeEnvelopes({ receiverDevices }) {
   return Promise.all(
-    receiverDevices.map(async ({ receiver }) => {
-      await receiver.testConnection();
-      await receiver.syncMessages();
-      return listMessages(receiver);
-    }),
+    receiverDevices.map(({ receiver }) => receiver.testConnection()),
   );
 }
 
-function findViolations({ model }, messageLists) {
+async function findViolations({ model, receiverDevices }) {
+  const messageLists = await Promise.all(
+    receiverDevices.map(({ receiver }) => listMessages(receiver)),
+  );
   const listBodies = (messages, isMatch) =>
     messages.filter(isMatch).map(message => message.body);
   return {
@@ -107,11 +108,12 @@ export async function settleSystem(system) {
     exchangeCount <= MAX_EXCHANGE_COUNT;
     exchangeCount++
   ) {
-    violations = findViolations(system, await exchangeEnvelopes(system));
+    await exchangeEnvelopes(system);
+    violations = await findViolations(system);
     if (violations.lost.length === 0 && violations.stillQueued.length === 0) {
       break;
     }
-    if (exchangeCount >= 3) {
+    if (exchangeCount >= EXCHANGES_BEFORE_TIMEOUTS) {
       await advanceTime(REPLY_TIMEOUT_MS + RESULT_TIMEOUT_MS);
     }
   }

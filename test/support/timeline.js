@@ -75,8 +75,8 @@ export function createTimeline() {
       [...channelIds].map(listChannelSnapshots),
     );
     shiftMs += durationMs;
-    await backdateSnapshots(snapshots.flat(), durationMs);
     clocks.forEach(clock => clock.advanceTime(durationMs));
+    await backdateSnapshots(snapshots.flat(), durationMs);
   }
 
   return {
