@@ -92,6 +92,10 @@ export function createCommands(runtime, fakes) {
       fakes.permissions.setStatus(name, status);
       await refreshPhoneStatus();
     },
+    async setBattery(battery) {
+      fakes.device.setBattery(battery);
+      await refreshPhoneStatus();
+    },
     async setSystemStatus(changes) {
       fakes.sms.setSystemStatus(changes);
       await refreshPhoneStatus();

@@ -18,7 +18,7 @@ const BATTERY_OPTIONS = [100, 84, 40, 9].map(percent => [
 export default function ConditionsCard({ device }) {
   const { isOnline, skewMs, battery } = device.state;
   const updateBattery = changes =>
-    device.callFake('device', 'setBattery', { ...battery, ...changes });
+    device.runCommand('setBattery', { ...battery, ...changes });
 
   return (
     <Card title="Conditions">

@@ -25,7 +25,13 @@ export default function IncomingSmsCard({ device }) {
   const [simSlot, setSimSlot] = useState(1);
   const [resultText, setResultText] = useState(null);
 
+  const simSlots = device.state.sms.sims.map(sim => sim.slotIndex);
+
   function receiveMessages(messages) {
+    if (messages.some(message => !simSlots.includes(message.simSlot))) {
+      setResultText('That SIM is not inserted. Insert it under SIM phone.');
+      return;
+    }
     device
       .runCommand('receiveMessages', messages)
       .then(describeCapture, error => error.message)
@@ -39,7 +45,6 @@ export default function IncomingSmsCard({ device }) {
   }
 
   function receiveBulkMessages() {
-    const simSlots = device.state.sms.sims.map(sim => sim.slotIndex);
     receiveMessages(createSampleMessages(BULK_MESSAGE_COUNT, simSlots));
   }
 

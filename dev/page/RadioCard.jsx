@@ -61,7 +61,7 @@ export default function RadioCard({ device }) {
   return (
     <Card title="Sent by the radio">
       <SelectRow
-        label="Result of the next reply"
+        label="Result of each reply"
         options={RESULT_MODE_OPTIONS}
         value={resultMode}
         onChange={value => device.callFake('sms', 'setResultMode', value)}

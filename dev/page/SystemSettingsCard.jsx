@@ -20,6 +20,10 @@ export default function SystemSettingsCard({ device }) {
           }
         />
       ))}
+      <p className="hint">
+        On a real phone, the app opens these settings. Here, change them on this
+        panel.
+      </p>
     </Card>
   );
 }
