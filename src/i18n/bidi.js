@@ -6,7 +6,7 @@ const DIRECTIONAL_FORMATTING_PATTERN = /[\u202a-\u202e\u2066-\u2069]/g;
 const LETTER_PATTERN = /\p{L}/u;
 const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 
-function isolate(initiator, text) {
+function wrapInIsolate(initiator, text) {
   // A formatting character inside `text` could end the isolate early.
   const plainText = text.replace(DIRECTIONAL_FORMATTING_PATTERN, '');
   return `${initiator}${plainText}${POP_DIRECTIONAL_ISOLATE}`;
@@ -14,12 +14,12 @@ function isolate(initiator, text) {
 
 /** Keeps a phone number or a code left to right inside any sentence. */
 export function isolateLeftToRight(text) {
-  return isolate(LEFT_TO_RIGHT_ISOLATE, text);
+  return wrapInIsolate(LEFT_TO_RIGHT_ISOLATE, text);
 }
 
 /** Gives a name its own direction without reordering the text around it. */
 export function isolateText(text) {
-  return isolate(FIRST_STRONG_ISOLATE, text);
+  return wrapInIsolate(FIRST_STRONG_ISOLATE, text);
 }
 
 /** Returns the direction of the first letter of `text`, or "ltr" without one. */

@@ -2,7 +2,7 @@ import { listCandidates } from './codeDetection/candidates';
 import { EXCLUSION_RULES } from './codeDetection/exclusionRules';
 import { normalizeBody } from './codeDetection/normalizeBody';
 import { SELECTION_RULES } from './codeDetection/selectionRules';
-import { tokenize } from './codeDetection/tokens';
+import { tokenizeText } from './codeDetection/tokens';
 
 /** "@example.com #123456": the sender states the code for browsers to read. */
 const WEB_OTP_LINE = /(?:^|\s)@[a-z\d-]{1,63}\.[a-z\d.-]{1,190} #(\d{4,8})\b/;
@@ -14,7 +14,7 @@ export function detectVerificationCode(body) {
 }
 
 function selectCode(text) {
-  const candidates = listCandidates(tokenize(text)).filter(
+  const candidates = listCandidates(tokenizeText(text)).filter(
     candidate => !EXCLUSION_RULES.some(rule => rule(candidate)),
   );
   for (const rule of SELECTION_RULES) {

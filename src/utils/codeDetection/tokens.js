@@ -15,7 +15,7 @@ const SENTENCE_ENDS = new Set('.!?\n|۔؟।。');
 const CLAUSE_ENDS = new Set(',;،؛、');
 
 /** @returns {Token[]} */
-export function tokenize(text) {
+export function tokenizeText(text) {
   const tokens = splitPhrases(text);
   tokens.forEach((token, index) => {
     if (hasTag(token, 'code', 'leadingCode', 'pin')) {
