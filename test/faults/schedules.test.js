@@ -23,6 +23,9 @@ const scheduleGroups = splitIntoChunks(
 );
 const totals = { smsCount: 0, tapCount: 0, radioCallCount: 0 };
 
+// A violation depends on timing, so a second try could hide it.
+jest.retryTimes(0);
+
 afterAll(() => {
   process.stdout.write(
     `${RUN_COUNT} schedules with seed ${SEED}: ${JSON.stringify(totals)}\n`,

@@ -26,6 +26,7 @@ test('submits a refused code once while it stays in view', async () => {
 
   camera.scanText('not a link code');
 
+  await view.findByText('Code not recognised');
   expect(linkWithCode).toHaveBeenCalledTimes(1);
 });
 
@@ -37,6 +38,7 @@ test('submits the same code again after Try again', async () => {
   await pressButton(view, 'Try again');
   camera.scanText('not a link code');
 
+  await view.findByText('Code not recognised');
   expect(linkWithCode).toHaveBeenCalledTimes(2);
 });
 

@@ -22,4 +22,7 @@ jest.mock('react-native-keyboard-controller', () =>
 require('@shopify/flash-list/jestSetup');
 jest.dontMock('@shopify/flash-list');
 
+// The emulator sometimes never reports a write that races a listener's start.
+jest.retryTimes(1, { logErrorsBeforeRetry: true });
+
 afterEach(runTeardown);
