@@ -1,25 +1,10 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../utils/durations';
+import { formatLocalTime, getCalendarDate } from '../utils/localTime';
 
 const CLOCK_OPTIONS = { hour: 'numeric', minute: '2-digit' };
 const DAYS_PER_WEEK = 7;
-
-const formatterCache = new Map();
-
-/** Constructing a formatter costs far more than using one, and every list row needs one. */
-function getFormatter(locale, options) {
-  // A formatter keeps the time zone of its creation, and users travel.
-  const cacheKey = JSON.stringify([
-    locale,
-    options,
-    new Date().getTimezoneOffset(),
-  ]);
-  if (!formatterCache.has(cacheKey)) {
-    formatterCache.set(cacheKey, new Intl.DateTimeFormat(locale, options));
-  }
-  return formatterCache.get(cacheKey);
-}
 
 /**
  * Returns functions that format a timestamp as seen at `currentTimeMs`.
@@ -31,12 +16,19 @@ function getFormatter(locale, options) {
  */
 export function createTimeFormat({ t, locale, currentTimeMs }) {
   function formatWithOptions(timeMs, options) {
-    return getFormatter(locale, options).format(timeMs);
+    return formatLocalTime(timeMs, locale, options);
+  }
+
+  function countDaysSince(timeMs) {
+    return differenceInCalendarDays(
+      getCalendarDate(currentTimeMs),
+      getCalendarDate(timeMs),
+    );
   }
 
   function getDateOptions(timeMs) {
     const options = { month: 'short', day: 'numeric' };
-    return isSameYear(timeMs, currentTimeMs)
+    return isSameYear(getCalendarDate(timeMs), getCalendarDate(currentTimeMs))
       ? options
       : { ...options, year: 'numeric' };
   }
@@ -57,7 +49,7 @@ export function createTimeFormat({ t, locale, currentTimeMs }) {
   }
 
   function formatDay(timeMs) {
-    const dayCount = differenceInCalendarDays(currentTimeMs, timeMs);
+    const dayCount = countDaysSince(timeMs);
     if (dayCount <= 0) {
       return t('time.today');
     }
@@ -68,7 +60,7 @@ export function createTimeFormat({ t, locale, currentTimeMs }) {
     if (Math.abs(currentTimeMs - timeMs) < MINUTE_MS) {
       return t('time.now');
     }
-    const dayCount = differenceInCalendarDays(currentTimeMs, timeMs);
+    const dayCount = countDaysSince(timeMs);
     if (dayCount <= 0) {
       return formatClockTime(timeMs);
     }

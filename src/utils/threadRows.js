@@ -1,5 +1,6 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { MINUTE_MS } from './durations';
+import { getCalendarDate } from './localTime';
 
 /** @typedef {import('../types/ModelTypes').Message} Message */
 
@@ -32,7 +33,11 @@ function sharesFooter(previous, message) {
 
 function describeBoundary(previous, message, firstUnreadMessageId) {
   const startsDay =
-    !previous || !isSameDay(previous.createdAt, message.createdAt);
+    !previous ||
+    !isSameDay(
+      getCalendarDate(previous.createdAt),
+      getCalendarDate(message.createdAt),
+    );
   const startsUnread = message.id === firstUnreadMessageId;
   const startsGroup =
     startsDay || startsUnread || !continuesGroup(previous, message);
