@@ -44,7 +44,11 @@ export default function MessageBody({ message, color, onOpenMenu }) {
         ]}>
         {parts.map(({ text, range }) =>
           range ? (
-            <WebLink key={range.start} href={range.href} style={styles.link}>
+            <WebLink
+              key={range.start}
+              href={range.href}
+              style={styles.link}
+              onLongPress={isBrowser ? undefined : onOpenMenu}>
               {text}
             </WebLink>
           ) : (

@@ -67,7 +67,8 @@ export default function MessageMenu({ message, onClose }) {
       title: t('message.actions.details'),
       onPress: () => setDialog({ name: 'details', message }),
     },
-    {
+    // A queued reply can't be recalled, so it would be sent all the same.
+    message.status !== 'queued' && {
       icon: 'delete-outline',
       title: t('message.actions.delete'),
       isDestructive: true,

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { DAY_MS } from '../../src/utils/durations';
 import { advanceTime, waitForMessageCount, waitUntil } from '../support';
@@ -105,6 +105,14 @@ describe('reading', () => {
     expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/a');
   });
 
+  test('handles a long press on a link, which would otherwise open it', async () => {
+    await renderConversation({ sms: { body: 'https://example.com' } });
+
+    act((await screen.findByRole('link')).props.onLongPress);
+
+    expect(await screen.findByText('Select text')).toBeOnTheScreen();
+  });
+
   test('gives a body its own direction', async () => {
     await renderConversation({ sms: { body: 'مرحبا' } });
 
@@ -196,4 +204,15 @@ describe('message actions', () => {
 
     expect(await screen.findByText('Hello')).toBeOnTheScreen();
   });
+});
+
+test('does not offer to delete a queued reply', async () => {
+  const { sharerDevice } = await renderConversation();
+  await sharerDevice.killProcess();
+  await sendBody('Hi');
+
+  fireEvent(await screen.findByText('Hi'), 'longPress');
+
+  await screen.findByText('Select text');
+  expect(screen.queryByText('Delete')).toBeNull();
 });
