@@ -66,6 +66,8 @@ function createPhoneProject(platform, { testMatch, ignoredPatterns = [] }) {
 // `*.test.js` runs on Android, `*.ios.test.js` on iOS, `*.native.test.js` on both.
 module.exports = {
   testTimeout: 120_000,
+  // Also makes Jest use a worker on two cores, where one process would hold every suite.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     createPhoneProject('android', {
       testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
