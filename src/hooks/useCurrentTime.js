@@ -21,7 +21,7 @@ function createTicker(clock) {
     }, TICK_INTERVAL_MS);
   }
 
-  function subscribe(listener) {
+  function addListener(listener) {
     if (listeners.size === 0) {
       scheduleTick();
     }
@@ -34,7 +34,7 @@ function createTicker(clock) {
     };
   }
 
-  return { subscribe };
+  return { addListener };
 }
 
 function getTicker(clock) {
@@ -48,7 +48,7 @@ function getTicker(clock) {
 export default function useCurrentTime() {
   const runtime = useRuntime();
   return useSyncExternalStore(
-    getTicker(runtime.services.clock).subscribe,
+    getTicker(runtime.services.clock).addListener,
     () => Math.ceil(runtime.getTimeMs() / RESOLUTION_MS) * RESOLUTION_MS,
   );
 }
