@@ -9,8 +9,9 @@ const { MAX_LINK_COUNT } = require('./limits');
  * @property {string} nonce
  * @property {string} sharerEphemeralPublicKey
  * @property {Timestamp} issuedAtServer
- * @property {Timestamp} expiresAtServer The deadline for redemption, then for
- *   confirmation. It applies only while `state` is `pending`.
+ * @property {Timestamp} expiresAtServer While `state` is `pending`, the deadline
+ *   for redemption, then for confirmation. Afterwards, the time at which the
+ *   purge next checks whether the link is idle.
  * @property {boolean} used
  * @property {string} sharerId
  * @property {string | null} receiverId

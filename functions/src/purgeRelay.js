@@ -4,6 +4,7 @@ const {
   CHANNEL_RETENTION_MS,
   ENVELOPE_PURGE_AGE_MS,
   HOUR_MS,
+  LINK_IDLE_TIMEOUT_MS,
 } = require('./limits');
 const { unlinkChannel } = require('./unlinkChannel');
 
@@ -63,6 +64,46 @@ function applyPendingUnlinks(services) {
   });
 }
 
+/** Returns the time of the newest presence, or else of the confirmation. */
+async function readLastActivityMs(channelSnapshot) {
+  const { docs } = await channelSnapshot.ref.collection('presence').get();
+  return Math.max(
+    channelSnapshot.get('confirmedAt').toMillis(),
+    ...docs.map(presence => presence.get('lastSeenAt').toMillis()),
+  );
+}
+
+async function renewOrUnlinkChannel(services, channelSnapshot, nowMs) {
+  const lastActivityMs = await readLastActivityMs(channelSnapshot);
+  const expiresAtMs = lastActivityMs + LINK_IDLE_TIMEOUT_MS;
+  if (expiresAtMs > nowMs) {
+    await channelSnapshot.ref.update({
+      expiresAtServer: Timestamp.fromMillis(expiresAtMs),
+    });
+  } else {
+    await unlinkChannel(services, channelSnapshot.id);
+  }
+}
+
+/**
+ * Queries `expiresAtServer`, so a link in use is read about once a year. An
+ * index on `lastSeenAt` would limit all presence writes to 500 a second.
+ */
+function unlinkIdleChannels(services, nowMs) {
+  const query = services.firestore
+    .collection('channels')
+    .where('state', 'in', ['active', 'paused'])
+    .where('expiresAtServer', '<=', Timestamp.fromMillis(nowMs))
+    .orderBy('expiresAtServer');
+  return forEachPage(query, CHANNEL_PAGE_SIZE, snapshots =>
+    Promise.all(
+      snapshots.map(snapshot =>
+        renewOrUnlinkChannel(services, snapshot, nowMs),
+      ),
+    ),
+  );
+}
+
 /** Deletes the document last, so the next purge finds an interrupted deletion. */
 async function deleteChannel(channelReference) {
   await deleteSubcollections(channelReference);
@@ -97,13 +138,14 @@ function deleteIdleLocks(firestore, nowMs) {
 }
 
 /**
- * Deletes what the relay no longer keeps at `nowMs`.
+ * Ends the links, and deletes the documents, that have expired at `nowMs`.
  *
  * @param {import('..').ServerServices} services
  */
 async function purgeRelay(services, nowMs) {
   await deleteOldEnvelopes(services.firestore, nowMs);
   await applyPendingUnlinks(services);
+  await unlinkIdleChannels(services, nowMs);
   await deleteEndedChannels(services.firestore, nowMs);
   await deleteIdleLocks(services.firestore, nowMs);
 }

@@ -1,10 +1,11 @@
 import { PROJECT_ID } from '../../dev/emulatorConfig';
+import { MINUTE_MS } from '../../src/utils/durations';
 import { createUser, getOutcome } from './support/callables';
 import {
   buildLinkCode,
   createTimestamp,
-  MINUTE_MS,
   openProject,
+  PAST_DEADLINE,
 } from './support/project';
 
 const project = openProject(PROJECT_ID);
@@ -141,7 +142,7 @@ describe('link limit', () => {
   test('ignores a fifth channel that is past its confirmation deadline', async () => {
     await project.seedChannel('redeemed', {
       sharerId: sharer.uid,
-      expiresAtServer: createTimestamp(-MINUTE_MS),
+      ...PAST_DEADLINE,
     });
 
     expect(await requestCode()).toBe('ok');

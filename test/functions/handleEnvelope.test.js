@@ -1,6 +1,7 @@
 import { warn } from 'firebase-functions/logger';
 import { handleEnvelope } from '../../functions/src/handleEnvelope';
-import { createTimestamp, MINUTE_MS, openProject } from './support/project';
+import { MINUTE_MS } from '../../src/utils/durations';
+import { createTimestamp, openProject } from './support/project';
 
 jest.mock('firebase-functions/logger');
 

@@ -1,5 +1,6 @@
 import { getFirestore } from 'firebase-admin/firestore';
-import { createTimestamp, HOUR_MS, openProject } from './support/project';
+import { HOUR_MS } from '../../src/utils/durations';
+import { createTimestamp, openProject } from './support/project';
 
 const project = openProject();
 let functions;

@@ -1,14 +1,8 @@
 import { PROJECT_ID } from '../../dev/emulatorConfig';
 import { createUser, getOutcome } from './support/callables';
-import {
-  buildLinkCode,
-  createTimestamp,
-  MINUTE_MS,
-  openProject,
-} from './support/project';
+import { buildLinkCode, openProject, PAST_DEADLINE } from './support/project';
 
 const project = openProject(PROJECT_ID);
-const PAST_DEADLINE = { expiresAtServer: createTimestamp(-MINUTE_MS) };
 let receiver;
 
 beforeEach(async () => {

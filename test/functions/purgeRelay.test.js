@@ -1,5 +1,6 @@
 import { purgeRelay } from '../../functions/src/purgeRelay';
-import { createTimestamp, HOUR_MS, openProject } from './support/project';
+import { DAY_MS, HOUR_MS } from '../../src/utils/durations';
+import { createTimestamp, openProject } from './support/project';
 
 const project = openProject();
 const { firestore } = project;
@@ -74,24 +75,80 @@ describe.each([
   });
 });
 
-test.each(['active', 'paused'])(
-  'keeps an old channel that is %s',
-  async state => {
+describe.each(['active', 'paused'])('a link that is %s', state => {
+  /** Seeds a link whose members were last seen the given numbers of days ago. */
+  async function seedIdleLink(sharerIdleDays, receiverIdleDays) {
+    const confirmedAt = createTimestamp(-1000 * DAY_MS);
     const channel = await project.seedChannel(state, {
-      expiresAtServer: createPastTimestamp(1000),
+      confirmedAt,
+      expiresAtServer: confirmedAt,
     });
-    await project.seedSubcollections(channel);
+    const seedPresence = (uid, idleDays) =>
+      project.seedPresence(channel, uid, createTimestamp(-idleDays * DAY_MS));
+    await seedPresence(channel.sharerId, sharerIdleDays);
+    await seedPresence(channel.receiverId, receiverIdleDays);
+    await project.seedPushToken(channel, 'receiver-token');
+    return channel;
+  }
+
+  test.each([
+    [364, 900],
+    [900, 364],
+  ])(
+    'is kept with the sharer idle for %d days and the receiver for %d',
+    async (sharerIdleDays, receiverIdleDays) => {
+      const channel = await seedIdleLink(sharerIdleDays, receiverIdleDays);
+
+      await runPurge();
+
+      expect((await project.readChannel(channel)).state).toBe(state);
+      expect(await project.listSubcollections(channel)).toEqual([
+        'presence',
+        'pushTokens',
+      ]);
+    },
+  );
+
+  test('is unlinked with both members idle for 366 days', async () => {
+    const channel = await seedIdleLink(366, 366);
 
     await runPurge();
 
-    expect((await project.readChannel(channel)).state).toBe(state);
-    expect(await project.listSubcollections(channel)).toEqual([
-      'envelopes',
-      'presence',
-      'pushTokens',
-    ]);
-  },
-);
+    expect((await project.readChannel(channel)).state).toBe('unlinked');
+    expect(await project.listSubcollections(channel)).toEqual([]);
+  });
+
+  test('is next checked 365 days after its newest presence', async () => {
+    const channel = await seedIdleLink(900, 900);
+    const lastSeenAt = createTimestamp(-100 * DAY_MS);
+    await project.seedPresence(channel, channel.receiverId, lastSeenAt);
+
+    await runPurge();
+
+    const { expiresAtServer } = await project.readChannel(channel);
+    expect(expiresAtServer.toMillis()).toBe(
+      lastSeenAt.toMillis() + 365 * DAY_MS,
+    );
+  });
+
+  test.each([
+    [state, 364],
+    ['unlinked', 366],
+  ])(
+    'is %s with no presence for %d days since its confirmation',
+    async (expectedState, ageDays) => {
+      const confirmedAt = createTimestamp(-ageDays * DAY_MS);
+      const channel = await project.seedChannel(state, {
+        confirmedAt,
+        expiresAtServer: confirmedAt,
+      });
+
+      await runPurge();
+
+      expect((await project.readChannel(channel)).state).toBe(expectedState);
+    },
+  );
+});
 
 test('pages through expired channels', async () => {
   const channels = await project.seedChannels(60, 'unused', {

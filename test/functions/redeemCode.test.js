@@ -1,10 +1,10 @@
 import { PROJECT_ID } from '../../dev/emulatorConfig';
+import { MINUTE_MS } from '../../src/utils/durations';
 import { createUser, getOutcome } from './support/callables';
 import {
   buildLinkCode,
   createPublicKey,
   createTimestamp,
-  MINUTE_MS,
   openProject,
 } from './support/project';
 

@@ -1,18 +1,19 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getFirestore, Timestamp } from 'firebase-admin/firestore';
+import { MINUTE_MS } from '../../../src/utils/durations';
 // Points the Admin SDK at the emulator.
 import '../../support/adminFirestore';
 
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-
-export const createChannelId = () => randomBytes(16).toString('hex');
+const createChannelId = () => randomBytes(16).toString('hex');
 export const createPublicKey = () => randomBytes(32).toString('base64');
 
 /** Returns the timestamp `offsetMs` from now. */
 export const createTimestamp = (offsetMs = 0) =>
   Timestamp.fromMillis(Date.now() + offsetMs);
+
+/** Overrides for `seedChannel`. */
+export const PAST_DEADLINE = { expiresAtServer: createTimestamp(-MINUTE_MS) };
 
 /** Returns a valid `createLinkCode` request. */
 export function buildLinkCode() {
@@ -81,12 +82,16 @@ export function openProject(
     return { channelId, envelopeId, type };
   }
 
+  const seedPresence = (channel, uid, lastSeenAt = createTimestamp()) =>
+    getReference(channel, 'presence', uid).set({ lastSeenAt });
+
   return {
     projectId,
     firestore,
     getReference,
     seedChannel,
     seedEnvelope,
+    seedPresence,
     seedChannels: (count, stage, overrides) =>
       Promise.all(
         Array.from({ length: count }, () => seedChannel(stage, overrides)),
@@ -96,7 +101,7 @@ export function openProject(
     seedSubcollections: channel =>
       Promise.all([
         seedEnvelope(channel, 'status'),
-        getReference(channel, 'presence', channel.sharerId).set({ seq: 1 }),
+        seedPresence(channel, channel.sharerId),
         getReference(channel, 'pushTokens', channel.sharerId).set({
           token: 'sharer-token',
         }),
