@@ -1,15 +1,7 @@
-import { initializeApp } from 'firebase/app';
-import { indexedDBLocalPersistence, initializeAuth } from 'firebase/auth';
-import { getFunctions } from 'firebase/functions';
-import { createFirestore } from './firestore';
+import { indexedDBLocalPersistence } from 'firebase/auth';
+import { createFirebaseClients } from './firebaseClients';
 
-/** Creates the Firebase clients. Tabs and the service worker share the anonymous user. */
+/** Tabs and the service worker share the anonymous user through IndexedDB. */
 export function initializeFirebase(config) {
-  const app = initializeApp(config);
-  return {
-    app,
-    auth: initializeAuth(app, { persistence: indexedDBLocalPersistence }),
-    firestore: createFirestore(app),
-    functions: getFunctions(app),
-  };
+  return createFirebaseClients(config, indexedDBLocalPersistence);
 }

@@ -2,7 +2,7 @@ import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 import { createDispatcher } from '../notifications/dispatcher';
 
-export const SYNC_TASK_NAME = 'syncMessages';
+const SYNC_TASK_NAME = 'syncMessages';
 
 /** The library's minimum. iOS usually runs the task far less often. */
 const MINIMUM_INTERVAL_MINUTES = 15;

@@ -2,8 +2,7 @@ import { createAndroidServices } from './androidServices';
 import { createClipboardService } from './clipboard';
 import { createClockService } from './clock';
 import { createDeviceService } from './device';
-import { initializeFirebase } from './firebase';
-import { FIREBASE_CONFIG } from './firebaseConfig';
+import { getRelayClient } from './firebaseRelay';
 import { createHapticsService } from './haptics';
 import { createLocaleService } from './locale';
 import { createLoggerService } from './logger';
@@ -12,7 +11,6 @@ import { createNotificationService } from './notifications';
 import { createPermissionService } from './permissions';
 import { createPushService } from './push';
 import QrScanner from './QrScanner';
-import { createRelayLoader } from './relayLoader';
 import { createScreenLockService } from './screenLock';
 import { createSecureStorageService } from './secureStorage';
 import { createStorageService } from './storage';
@@ -22,15 +20,11 @@ import { createVisibilityService } from './visibility';
 /** @returns {import('../types/ServiceTypes').Services} */
 export function createPlatformServices() {
   const secureStorage = createSecureStorageService();
-  const clock = createClockService();
   return {
-    loadRelayClient: createRelayLoader(
-      () => initializeFirebase(FIREBASE_CONFIG),
-      clock,
-    ),
+    loadRelayClient: async () => getRelayClient(),
     storage: createStorageService(),
     secureStorage,
-    clock,
+    clock: createClockService(),
     network: createNetworkService(),
     visibility: createVisibilityService(),
     device: createDeviceService(),

@@ -12,8 +12,9 @@ import { createVisibilityService } from './visibility.web';
 export function createPlatformServices() {
   return {
     ...createSharedServices(),
+    // `import()` keeps Firebase out of the first bundle.
     loadRelayClient: async () =>
-      (await import('./relayChunk.web')).createFirebaseRelayClient(),
+      (await import('./firebaseRelay')).getRelayClient(),
     visibility: createVisibilityService(),
     device: createDeviceService(Constants.expoConfig.version),
     clipboard: createClipboardService(),
