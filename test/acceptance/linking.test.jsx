@@ -2,15 +2,8 @@ import { within } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { HOUR_MS } from '../../src/utils/durations';
 import { createLinkedPair, createTestDevice, listMessages } from '../support';
+import { PERMISSION_BUTTON_NAMES } from '../support/permissionButtonNames';
 import { pressButton, renderApp, renderApps } from '../support/renderApp';
-
-const PERMISSION_BUTTON_NAMES = [
-  'Allow receiving SMS',
-  'Allow sending SMS',
-  'Allow Phone permission',
-  'Allow contacts',
-  'Allow notifications',
-];
 
 async function completeSharerSetup(view) {
   await pressButton(view, /Share this phone's SMS/);

@@ -1,14 +1,7 @@
+const { PERMISSION_BUTTON_NAMES } = require('../support/permissionButtonNames');
 const { expect, test } = require('./support/fixtures');
 
 const SHORT_CODE_PATTERN = /^([0-9A-Z]{4} ){5}[0-9A-Z]{4}$/;
-
-const PERMISSION_BUTTON_NAMES = [
-  'Allow receiving SMS',
-  'Allow sending SMS',
-  'Allow Phone permission',
-  'Allow contacts',
-  'Allow notifications',
-];
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 

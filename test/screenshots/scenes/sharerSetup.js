@@ -1,5 +1,8 @@
 const { callFake, runCommand } = require('../../browser/support/devices');
 const {
+  PERMISSION_BUTTON_NAMES,
+} = require('../../support/permissionButtonNames');
+const {
   closeDialog,
   pressButton,
   setStoreState,
@@ -9,14 +12,6 @@ const { MINUTE_MS } = require('../support/history');
 const { MAIN_SCREEN } = require('../support/variants');
 
 const CODE_HEADING = 'Scan this with your other device';
-
-const PERMISSION_BUTTON_NAMES = [
-  'Allow receiving SMS',
-  'Allow sending SMS',
-  'Allow Phone permission',
-  'Allow contacts',
-  'Allow notifications',
-];
 
 const LINK_ERROR_REASONS = [
   'cancelled',
