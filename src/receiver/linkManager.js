@@ -1,9 +1,9 @@
 import { getLinkErrorReason } from '../relay/linkErrors';
+import { HANDSHAKE_KEY_NAME, RECEIVER_LINK_KEY } from '../storage/keyNames';
 import { AppError } from '../utils/AppError';
-import { LINK_KEY } from './linkKey';
 import { createLinkRecord, isLinked, NO_LINK } from './linkRecord';
 import { createReceiverSession } from './receiverSession';
-import { HANDSHAKE_KEY_NAME, redeemLinkCode } from './redeemLinkCode';
+import { redeemLinkCode } from './redeemLinkCode';
 
 /** @type {import('../types/ReceiverTypes').PhoneState} */
 export const UNKNOWN_PHONE = {
@@ -122,7 +122,7 @@ export async function loadLinkManager(core, { store, ...sessionDependencies }) {
     record = await linkRecord.getRecord(transaction);
     session = isLinked(record) ? openSession(record.link) : null;
     await session?.loadPhoneState(transaction);
-    scope.addCleanup(database.onRecordChange(LINK_KEY, handleRecord));
+    scope.addCleanup(database.onRecordChange(RECEIVER_LINK_KEY, handleRecord));
   });
   publishLinkState();
 

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { deriveCheckNumber } from '../protocol/keys';
 import { createLinkStorage } from '../relay/linkStorage';
-import { LINK_KEY } from './linkKey';
+import { RECEIVER_LINK_KEY } from '../storage/keyNames';
 
 /**
  * @typedef {object} LinkRecord
@@ -33,7 +33,7 @@ export function createLinkRecord(core, messages) {
   const { database, unlinkOutbox } = core;
   const wipeMutex = new Mutex();
   const getRecord = async transaction =>
-    (await transaction.get(LINK_KEY)) ?? NO_LINK;
+    (await transaction.get(RECEIVER_LINK_KEY)) ?? NO_LINK;
 
   function storePendingLink(link, sharedKey) {
     return database.runTransaction(async transaction => {
@@ -43,7 +43,7 @@ export function createLinkRecord(core, messages) {
       }
       await createLinkStorage(core, link).createRecords(transaction, sharedKey);
       const checkNumber = deriveCheckNumber(sharedKey);
-      transaction.set(LINK_KEY, {
+      transaction.set(RECEIVER_LINK_KEY, {
         ...NO_LINK,
         status: 'pending',
         link,
@@ -55,7 +55,11 @@ export function createLinkRecord(core, messages) {
   async function activateLink(transaction) {
     const { status, link } = await getRecord(transaction);
     if (status === 'pending') {
-      transaction.set(LINK_KEY, { ...NO_LINK, status: 'active', link });
+      transaction.set(RECEIVER_LINK_KEY, {
+        ...NO_LINK,
+        status: 'active',
+        link,
+      });
     }
   }
 
@@ -71,7 +75,7 @@ export function createLinkRecord(core, messages) {
         const sharedKey = await createLinkStorage(core, link).loadSharedKey();
         await unlinkOutbox.addEntry(transaction, link, sharedKey);
       }
-      transaction.set(LINK_KEY, {
+      transaction.set(RECEIVER_LINK_KEY, {
         ...NO_LINK,
         status: 'wiping',
         link,
@@ -95,7 +99,7 @@ export function createLinkRecord(core, messages) {
     await database.runTransaction(async transaction => {
       const { status, endReason } = await getRecord(transaction);
       if (status === 'wiping') {
-        transaction.set(LINK_KEY, { ...NO_LINK, endReason });
+        transaction.set(RECEIVER_LINK_KEY, { ...NO_LINK, endReason });
       }
     });
   }
@@ -119,7 +123,7 @@ export function createLinkRecord(core, messages) {
 
   function dismissEndReason() {
     return database.runTransaction(async transaction => {
-      transaction.set(LINK_KEY, {
+      transaction.set(RECEIVER_LINK_KEY, {
         ...(await getRecord(transaction)),
         endReason: null,
       });

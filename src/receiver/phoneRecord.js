@@ -1,7 +1,7 @@
 export const PHONE_RECORD = 'phone';
 
 /** `seqs` holds, per topic, the `seq` of the envelope that last set it. */
-export const INITIAL_PHONE_RECORD = {
+const INITIAL_PHONE_RECORD = {
   sims: [],
   issues: [],
   isPaused: false,
@@ -10,8 +10,6 @@ export const INITIAL_PHONE_RECORD = {
   contactRevision: 0,
   seqs: {},
 };
-
-/** @typedef {ReturnType<typeof createPhoneRecord>} PhoneRecord */
 
 /**
  * The receiver's copy of the SIM phone's state and contacts.

@@ -1,9 +1,8 @@
 import { base64 } from '@scure/base';
 import { createKeyPair, deriveSharedKey } from '../protocol/keys';
 import { deriveLinkCode, parseLinkCode } from '../protocol/linkCode';
+import { HANDSHAKE_KEY_NAME } from '../storage/keyNames';
 import { AppError } from '../utils/AppError';
-
-export const HANDSHAKE_KEY_NAME = 'handshakeKey';
 
 /** The nonce binds the key to the secret, so the relay can't substitute its own. */
 async function fetchSharerPublicKey(client, { channelId, linkSecret }) {

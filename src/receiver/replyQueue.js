@@ -32,8 +32,6 @@ const UNDO_GRACE_MS = MINUTE_MS;
  * @property {number} [seq] The envelope's, once `sealed`.
  */
 
-/** @typedef {ReturnType<typeof createReplyQueue>} ReplyQueue */
-
 /**
  * Takes queued replies to the outbox, and fails those that get no answer.
  *
@@ -42,6 +40,7 @@ const UNDO_GRACE_MS = MINUTE_MS;
 export function createReplyQueue(session, { messages, applyEarlyReports }) {
   const { linkStorage, scope, serverClock, services } = session;
   const recordKey = linkStorage.getRecordKey(QUEUE_RECORD);
+  /** @returns {Promise<QueuedReply[]>} */
   const listReplies = async transaction =>
     (await transaction.get(recordKey)) ?? [];
   const getDeviceAgeMs = reply =>

@@ -1,4 +1,5 @@
 import { base64 } from '@scure/base';
+import { getSharedKeyName, LINK_RECORD_PREFIX } from '../storage/keyNames';
 import { AppError } from '../utils/AppError';
 
 /**
@@ -40,11 +41,9 @@ const INITIAL_DELIVERY_STATE = {
  */
 export function createLinkStorage({ services, database }, link) {
   const { secureStorage } = services;
-  const getRecordKey = name => `links/${link.channelId}/${name}`;
+  const getRecordKey = name => `${LINK_RECORD_PREFIX}${link.channelId}/${name}`;
   const deliveryKey = getRecordKey('delivery');
-  // The iOS keychain outlives an installation and can't be listed. With a
-  // fixed name, a receiver's next link overwrites a leftover key.
-  const keyName = `sharedKey.${link.role === 'receiver' ? 'receiver' : link.channelId}`;
+  const keyName = getSharedKeyName(link);
   let sharedKey = null;
 
   /** Returns null when the key is missing. */

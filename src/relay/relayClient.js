@@ -61,6 +61,7 @@ function convertCallableError(functionName, cause) {
   });
 }
 
+/** @type {(reference: object, observer: Observer<object | null>) => () => void} */
 function watchDocument(reference, { onValue, onDisconnect, onError }) {
   return onSnapshot(
     reference,

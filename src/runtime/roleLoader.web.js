@@ -1,4 +1,4 @@
-import { LINK_KEY } from '../receiver/linkKey';
+import { RECEIVER_LINK_KEY } from '../storage/keyNames';
 import { AppError } from '../utils/AppError';
 
 let roleChunk = null;
@@ -13,7 +13,7 @@ export async function canDeferRoles({ database, services }) {
   return (
     roleChunk === null &&
     services.device.platform === 'web' &&
-    (await database.readRecord(LINK_KEY)) === null
+    (await database.readRecord(RECEIVER_LINK_KEY)) === null
   );
 }
 

@@ -12,8 +12,6 @@ const RELOAD_DEBOUNCE_MS = SECOND_MS;
 /** Keeps a page of contacts within the size limit of an envelope. */
 const MAX_FIELD_LENGTH = 100;
 
-/** @typedef {ReturnType<typeof createContactIndex>} ContactIndex */
-
 /**
  * Maps normalised numbers to contact names, in memory. A lookup never waits:
  * it finds nothing until the first load has finished.

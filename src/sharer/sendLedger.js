@@ -13,8 +13,6 @@ function hasStatusChanged(previous, next) {
   );
 }
 
-/** @typedef {ReturnType<typeof createSendLedger>} SendLedger */
-
 /**
  * Stores each `PendingSend`, and reports every change of its status to the
  * receivers in the same transaction.

@@ -1,4 +1,4 @@
-import { LINK_KEY } from '../../src/receiver/linkKey';
+import { RECEIVER_LINK_KEY } from '../../src/storage/keyNames';
 import {
   createLinkedPair,
   createTestDevice,
@@ -63,7 +63,7 @@ test('deletes the messages of the stored link when it links to another channel',
 
 test('deletes the messages of a corrupt link record when it links again', async () => {
   const { receiverDevice } = await createPairWithMessage();
-  receiverDevice.fakes.storage.corruptRow(LINK_KEY);
+  receiverDevice.fakes.storage.corruptRow(RECEIVER_LINK_KEY);
   await receiverDevice.restartProcess();
 
   await linkDevices(await createTestDevice(), receiverDevice);
