@@ -46,7 +46,7 @@
 
 /**
  * @typedef {object} Deletion
- * @property {() => Promise<void>} undoDeletion Works for at least 10 seconds. Once the messages
+ * @property {() => Promise<void>} undoDeletion Works for at least 30 seconds. Once the messages
  *   are erased, rejects with `error.reason` `undo_expired`.
  */
 
@@ -79,9 +79,11 @@
  * @property {boolean} hasNewer
  */
 
+/** @typedef {Pick<Message, 'id' | 'conversationId' | 'body' | 'createdAt'>} SearchMatch */
+
 /**
  * @typedef {object} SearchProgress
- * @property {Message[]} messages The matches so far, newest first.
+ * @property {SearchMatch[]} messages The matches so far, newest first.
  * @property {number} fraction From 0 to 1.
  * @property {boolean} isComplete
  * @property {boolean} isTruncated The search stopped at its result limit.

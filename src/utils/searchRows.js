@@ -3,7 +3,7 @@
  * @property {string} key
  * @property {'heading' | 'conversation' | 'message'} type
  * @property {import('../types/ModelTypes').Conversation} [conversation]
- * @property {import('../types/ModelTypes').Message} [message]
+ * @property {import('../types/MessageStoreTypes').SearchMatch} [message]
  */
 
 /** The `key` of a heading is also its key under `search` in the translations. */

@@ -28,6 +28,13 @@ const VARIANTS = new RegExp(
   'g',
 );
 
+/** The rest of a longer query is ignored, because engines limit a pattern's size. */
+const MAX_QUERY_LENGTH = 500;
+const REGEXP_SYNTAX_CHARACTER = /[\\^$.*+?()[\]{}|]/g;
+/** As in "482 913", "482-913" and "1,500". U+066C is the Arabic thousands separator. */
+const DIGIT_SEPARATOR = '(?:\\s+|[-,\u066c])?';
+const DIGIT_BEFORE_DIGIT = new RegExp(`(\\d)${DIGIT_SEPARATOR}(?=\\d)`, 'g');
+
 /** An optional plus sign, exit code or trunk prefix, then the digits. */
 const PREFIXED_NUMBER = /^(\+|0{0,2})(\d+)$/;
 const CALLING_CODE_LENGTHS = [1, 2, 3];
@@ -48,27 +55,39 @@ export function foldSearchText(text) {
 }
 
 /**
+ * Returns a global pattern that finds `query` in folded text, or null for a
+ * blank `query`. White space and the grouping of digits may differ.
+ */
+export function createSearchPattern(query) {
+  const source = foldSearchText(query)
+    .trim()
+    .slice(0, MAX_QUERY_LENGTH)
+    .replace(REGEXP_SYNTAX_CHARACTER, '\\$&')
+    .replace(DIGIT_BEFORE_DIGIT, `$1${DIGIT_SEPARATOR}`)
+    .replace(/\s+/g, '\\s+');
+  return source === '' ? null : new RegExp(source, 'g');
+}
+
+/**
  * Returns the matches of `query` as ascending, disjoint ranges of UTF-16
- * indices in the original `text`. `end` is exclusive.
+ * indices in the original `text`.
  *
- * @returns {{ start: number, end: number }[]}
+ * @returns {import('./textRanges').TextRange[]}
  */
 export function findMatchRanges(text, query) {
-  const foldedQuery = foldSearchText(query).trim();
-  if (foldedQuery === '') {
+  const pattern = createSearchPattern(query);
+  if (!pattern) {
     return [];
   }
   const { foldedText, sourceRanges } = foldWithSourceRanges(text);
   const ranges = [];
-  let matchIndex = foldedText.indexOf(foldedQuery);
-  while (matchIndex !== -1) {
-    const matchEnd = matchIndex + foldedQuery.length;
-    const { start } = sourceRanges[matchIndex];
+  for (const match of foldedText.matchAll(pattern)) {
+    const { start } = sourceRanges[match.index];
+    const { end } = sourceRanges[match.index + match[0].length - 1];
     // A ligature folds to several characters and can hold several matches.
-    if (ranges.length === 0 || start >= ranges[ranges.length - 1].end) {
-      ranges.push({ start, end: sourceRanges[matchEnd - 1].end });
+    if (ranges.length === 0 || start >= ranges.at(-1).end) {
+      ranges.push({ start, end });
     }
-    matchIndex = foldedText.indexOf(foldedQuery, matchEnd);
   }
   return ranges;
 }

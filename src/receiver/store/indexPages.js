@@ -100,8 +100,27 @@ export async function writeRoot(transaction, indexRow, items) {
   });
 }
 
-/** Reads the newest page of every level in one round trip. */
-export async function prefetchNewestPages(reader, indexRow) {
-  const root = await reader.get(indexRow);
-  await reader.getMany(root?.newestPageIds.map(getPageRow) ?? []);
+/** Returns the rows of the newest page at each level below the stored `root`. */
+export function listNewestPageRows(root) {
+  return root?.newestPageIds.map(getPageRow) ?? [];
+}
+
+/** Reads each index's path to its newest entries, in two storage calls. */
+export async function prefetchNewestPages(reader, indexRows) {
+  const roots = await reader.getMany(indexRows);
+  await reader.getMany(roots.flatMap(listNewestPageRows));
+}
+
+/** Reads each index's path to its oldest entries, in one storage call per level. */
+export async function prefetchOldestPages(reader, indexRows) {
+  let pages = (await reader.getMany(indexRows)).map(root => root?.items);
+  while (pages.length > 0) {
+    const references = pages
+      .filter(page => page?.length > 0)
+      .map(([firstItem]) => decodeItem(firstItem))
+      .filter(isReference);
+    pages = await reader.getMany(
+      references.map(({ pageId }) => getPageRow(pageId)),
+    );
+  }
 }

@@ -8,7 +8,7 @@ import {
   comparePositions,
   getPosition,
   isReference,
-  prefetchNewestPages,
+  listNewestPageRows,
   readPage,
   readRoot,
   takePage,
@@ -79,6 +79,15 @@ export async function listEntries(reader, indexRow, query = {}) {
 export async function findEntry(reader, indexRow, query) {
   const [entry] = await listEntries(reader, indexRow, { ...query, limit: 1 });
   return entry ?? null;
+}
+
+/** Returns the page rows that `updateIndex` reads to append `addedCount` entries. */
+export async function listAppendRows(reader, indexRow, addedCount) {
+  const items = await readRoot(reader, indexRow);
+  const entryCount = items.filter(item => !isReference(item)).length;
+  return entryCount + addedCount > MAX_ROOT_ENTRY_COUNT
+    ? listNewestPageRows(await reader.get(indexRow))
+    : [];
 }
 
 function editEntries(entries, edits) {
@@ -163,9 +172,6 @@ export async function updateIndex(
   );
   const overflowCount =
     entries.length > MAX_ROOT_ENTRY_COUNT ? entries.length - 1 : 0;
-  if (overflowCount > 0) {
-    await prefetchNewestPages(transaction, indexRow);
-  }
   const tree = await editTree(transaction, oldTree, [
     ...edits.filter(isInTree),
     ...entries.slice(0, overflowCount),

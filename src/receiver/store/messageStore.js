@@ -1,3 +1,4 @@
+import { createConversationKeyCache } from './conversationKeyCache';
 import { updateRecord } from './conversations';
 import { getVisibleConversation } from './expiry';
 import { createInboxView } from './inboxView';
@@ -5,7 +6,7 @@ import { createMessageOperations } from './messages';
 import { purgeExpiredMessages } from './purge';
 import { getConversationRow } from './rowKeys';
 import { createScheduler } from './scheduler';
-import { startSearch } from './search';
+import { createSearch } from './search';
 import { clearStore, loadSummary } from './summary';
 import { isSweepDue, sweepOrphanedRows } from './sweep';
 import { createThreadView } from './threadView';
@@ -31,17 +32,20 @@ import { createTrash } from './trash';
  * @returns {import('../../types/MessageStoreTypes').MessageStore}
  */
 export function createMessageStore({ database, clock, getTimeMs, logger }) {
-  const { runTransaction, hashKey: getConversationKey } = database;
+  const { runTransaction } = database;
   const scheduler = createScheduler({ clock, logger });
   const context = { database, getTimeMs, ...scheduler };
+  const getConversationKey = createConversationKeyCache(context);
   const { locateMessage, ...messageOperations } =
     createMessageOperations(getConversationKey);
   const trash = createTrash(context, locateMessage);
   const inboxView = createInboxView(context);
+  const search = createSearch(context);
   const threadViews = new Set();
 
   const unsubscribe = database.onChange(changes => {
     inboxView.applyCommit(changes);
+    search.applyCommit(changes);
     threadViews.forEach(view => view.applyCommit(changes));
   });
 
@@ -93,8 +97,7 @@ export function createMessageStore({ database, clock, getTimeMs, logger }) {
     openThread,
     loadConversationByKey,
     purgeExpired,
-    searchMessages: (query, onProgress) =>
-      startSearch(context, query, onProgress),
+    searchMessages: search.startSearch,
     getConversation: (transaction, conversationId) =>
       readConversation(transaction, getConversationKey(conversationId)),
     loadConversation: conversationId =>

@@ -18,6 +18,7 @@ import {
 import {
   createEntry,
   findEntry,
+  listAppendRows,
   markEntriesRead,
   updateIndex,
 } from './messageIndex';
@@ -31,11 +32,45 @@ export function decodeMessage({ previousPosition, ...message }, entry) {
     : message;
 }
 
-/** Returns the messages of `entries`, without those whose row is unreadable. */
-export async function readMessages(reader, entries) {
-  const rows = await reader.getMany(entries.map(({ id }) => getMessageRow(id)));
-  return entries.flatMap((entry, index) =>
-    rows[index] ? [decodeMessage(rows[index], entry)] : [],
+/** Returns the first of `entries` for each message id that is not stored. */
+async function filterAbsent(transaction, entries) {
+  const entriesById = groupItems(entries, ({ message }) => message.id);
+  const uniqueEntries = [...entriesById.values()].map(group => group[0]);
+  const rows = await transaction.getMany(
+    uniqueEntries.map(({ message }) => getMessageRow(message.id)),
+  );
+  return uniqueEntries.filter((_, index) => rows[index] === null);
+}
+
+/**
+ * Reads, in one storage call, the catalog bucket of each new conversation and
+ * the pages of each index whose root overflows.
+ */
+async function prefetchInsertionRows(transaction, entriesByKey) {
+  const rows = [];
+  for (const [conversationKey, entries] of entriesByKey) {
+    const record = await transaction.get(getConversationRow(conversationKey));
+    if (!record?.conversation) {
+      rows.push(getBucketRow(conversationKey));
+    }
+    const indexRow = getIndexRow(conversationKey);
+    rows.push(...(await listAppendRows(transaction, indexRow, entries.length)));
+  }
+  await transaction.getMany(rows);
+}
+
+async function insertMessages(transaction, conversationKey, entries) {
+  const record = await loadRecord(transaction, conversationKey);
+  for (const { message } of entries) {
+    transaction.set(getMessageRow(message.id), message);
+  }
+  await updateIndex(transaction, getIndexRow(conversationKey), {
+    added: entries.map(({ message }) => createEntry(message)),
+  });
+  await saveRecord(
+    transaction,
+    conversationKey,
+    entries.reduce(applyNewMessage, record),
   );
 }
 
@@ -71,62 +106,20 @@ export function createMessageOperations(getConversationKey) {
     return (await locateMessage(transaction, messageId))?.message ?? null;
   }
 
-  async function filterAbsent(transaction, entries) {
-    const uniqueEntries = [
-      ...groupItems(entries, ({ message }) => message.id).values(),
-    ].map(([firstEntry]) => firstEntry);
-    const rows = await transaction.getMany(
-      uniqueEntries.map(({ message }) => getMessageRow(message.id)),
-    );
-    return uniqueEntries.filter((_, index) => rows[index] === null);
-  }
-
-  /** Takes one round trip, and a second one if a conversation is new. */
-  async function prefetchRows(transaction, entries, conversationKeys) {
+  async function addMessages(transaction, entries) {
+    const getKey = ({ message }) => getConversationKey(message.conversationId);
+    const conversationKeys = await transaction.mapInSlices(entries, getKey);
     await transaction.getMany([
       ...entries.map(({ message }) => getMessageRow(message.id)),
-      ...conversationKeys.flatMap(listConversationRows),
+      ...[...new Set(conversationKeys)].flatMap(listConversationRows),
     ]);
     await loadSummary(transaction);
-    const records = await transaction.getMany(
-      conversationKeys.map(getConversationRow),
-    );
-    await transaction.getMany(
-      conversationKeys
-        .filter((_, index) => !records[index]?.conversation)
-        .map(getBucketRow),
-    );
-  }
-
-  async function insertMessages(transaction, conversationKey, entries) {
-    const record = await loadRecord(transaction, conversationKey);
-    for (const { message } of entries) {
-      transaction.set(getMessageRow(message.id), message);
-    }
-    await updateIndex(transaction, getIndexRow(conversationKey), {
-      added: entries.map(({ message }) => createEntry(message)),
-    });
-    await saveRecord(
-      transaction,
-      conversationKey,
-      entries.reduce(applyNewMessage, record),
-    );
-  }
-
-  async function addMessages(transaction, entries) {
-    if (entries.length === 0) {
-      return [];
-    }
-    const getConversationId = ({ message }) => message.conversationId;
-    const conversationIds = [...new Set(entries.map(getConversationId))];
-    const keysById = new Map(
-      conversationIds.map(id => [id, getConversationKey(id)]),
-    );
-    await prefetchRows(transaction, entries, [...keysById.values()]);
     const newEntries = await filterAbsent(transaction, entries);
-    for (const [id, group] of groupItems(newEntries, getConversationId)) {
+    const entriesByKey = groupItems(newEntries, getKey);
+    await prefetchInsertionRows(transaction, entriesByKey);
+    for (const [conversationKey, group] of entriesByKey) {
       await transaction.yieldToUi();
-      await insertMessages(transaction, keysById.get(id), group);
+      await insertMessages(transaction, conversationKey, group);
     }
     return newEntries.map(({ message }) => message);
   }

@@ -1,60 +1,23 @@
+import { splitIntoChunks } from '../../utils/chunks';
 import {
+  getBucketRow,
   loadCatalog,
   readCatalog,
   removeCatalogEntry,
   setCatalogEntry,
 } from './catalog';
-import { loadRecord, updateRecord } from './conversations';
+import {
+  listConversationRows,
+  loadRecord,
+  updateRecord,
+} from './conversations';
+import { eraseMessages } from './erase';
 import { getExpiryPosition, isExpired } from './expiry';
 import { readRoot } from './indexPages';
-import { listEntries, updateIndex } from './messageIndex';
-import { getConversationRow, getIndexRow, getMessageRow } from './rowKeys';
+import { getConversationRow, getIndexRow } from './rowKeys';
 import { loadSummary, updateSummary } from './summary';
 
-const ERASE_BATCH_SIZE = 200;
-
-/**
- * Erases the messages of an index in batches. A batch's rows are removed one
- * commit before its entries, so a kill leaves no body that no index refers to.
- *
- * @param {import('./messageStore').StoreContext} context
- * @param {string} indexRow
- * @param {object} [options]
- * @param {import('./indexPages').Position} [options.max] The last position to erase.
- * @param {(transaction: object) => Promise<void>} [options.onIndexUpdate]
- */
-export async function eraseMessages(
-  { database, throwIfClosed },
-  indexRow,
-  { max, onIndexUpdate } = {},
-) {
-  async function eraseBatch() {
-    const removed = await database.runTransaction(async transaction => {
-      const query = { max, limit: ERASE_BATCH_SIZE };
-      const entries = await listEntries(transaction, indexRow, query);
-      entries.forEach(({ id }) => transaction.remove(getMessageRow(id)));
-      return entries;
-    });
-    await database.runTransaction(async transaction => {
-      // A message that was stored again between the commits keeps its entry.
-      const [root, ...rows] = await transaction.getMany([
-        indexRow,
-        ...removed.map(({ id }) => getMessageRow(id)),
-      ]);
-      if (root && removed.length > 0) {
-        await updateIndex(transaction, indexRow, {
-          removed: removed.filter((_, index) => rows[index] === null),
-        });
-      }
-      await onIndexUpdate?.(transaction);
-    });
-    return removed.length;
-  }
-
-  while ((await eraseBatch()) === ERASE_BATCH_SIZE) {
-    throwIfClosed();
-  }
-}
+const CONVERSATIONS_PER_TRANSACTION = 24;
 
 /** Raises the conversation's bound in the catalog, or removes its empty rows. */
 async function compactConversation(transaction, conversationKey, serverTimeMs) {
@@ -71,6 +34,29 @@ async function compactConversation(transaction, conversationKey, serverTimeMs) {
   if (!record?.preferences.isPinned && !record?.preferences.isMuted) {
     transaction.remove(getConversationRow(conversationKey));
   }
+}
+
+async function purgeConversations(context, conversationKeys, serverTimeMs) {
+  const rows = [
+    ...conversationKeys.flatMap(listConversationRows),
+    ...conversationKeys.map(getBucketRow),
+  ];
+  await eraseMessages(context, conversationKeys.map(getIndexRow), {
+    max: getExpiryPosition(serverTimeMs),
+    async onIndexUpdate(transaction) {
+      await transaction.getMany(rows);
+      await transaction.mapInSlices(conversationKeys, conversationKey =>
+        updateRecord(transaction, conversationKey),
+      );
+    },
+  });
+  // A later commit, so that a record whose removal is lost is already empty.
+  await context.database.runTransaction(async transaction => {
+    await transaction.getMany(rows);
+    await transaction.mapInSlices(conversationKeys, conversationKey =>
+      compactConversation(transaction, conversationKey, serverTimeMs),
+    );
+  });
 }
 
 async function raiseSummaryBound(transaction) {
@@ -91,14 +77,8 @@ export async function purgeExpiredMessages(context, serverTimeMs) {
   const dueKeys = Object.keys(catalog).filter(conversationKey =>
     isExpired(catalog[conversationKey], serverTimeMs),
   );
-  for (const conversationKey of dueKeys) {
-    await eraseMessages(context, getIndexRow(conversationKey), {
-      max: getExpiryPosition(serverTimeMs),
-      onIndexUpdate: transaction => updateRecord(transaction, conversationKey),
-    });
-    await database.runTransaction(transaction =>
-      compactConversation(transaction, conversationKey, serverTimeMs),
-    );
+  for (const chunk of splitIntoChunks(dueKeys, CONVERSATIONS_PER_TRANSACTION)) {
+    await purgeConversations(context, chunk, serverTimeMs);
     throwIfClosed();
   }
   await database.runTransaction(raiseSummaryBound);

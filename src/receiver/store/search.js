@@ -1,165 +1,182 @@
 import { shallow } from 'zustand/vanilla/shallow';
+import { RETENTION_MS } from '../../protocol/limits';
 import { splitIntoChunks } from '../../utils/chunks';
-import { foldSearchText } from '../../utils/searchText';
-import { loadCatalog } from './catalog';
-import { findUpperBound } from './collections';
-import { getExpiryPosition } from './expiry';
-import { comparePositions, readRoot } from './indexPages';
-import { listEntries } from './messageIndex';
-import { readMessages } from './messages';
-import { getIndexRow } from './rowKeys';
+import { MINUTE_MS } from '../../utils/durations';
+import { createSearchPattern, foldSearchText } from '../../utils/searchText';
+import { isExpired } from './expiry';
+import { loadScanQueue, readScanBatch } from './messageScan';
+import { MESSAGE_PREFIX, TRASH_QUEUE_ROW, getMessageRow } from './rowKeys';
 
 export const MAX_SEARCH_RESULT_COUNT = 200;
+export const SEARCH_CACHE_LIFETIME_MS = 5 * MINUTE_MS;
 
-const ROWS_PER_TRANSACTION = 40;
+/** In UTF-16 code units, so the cache takes at most about 16 MB. */
+const MAX_CACHE_SIZE = 8_000_000;
+/** The size of a `SearchText` without its body. */
+const TEXT_OVERHEAD_SIZE = 50;
+
+const TEXTS_PER_SLICE = 1000;
 const PROGRESS_STEP_COUNT = 50;
 
 /**
- * A search keeps one cursor per conversation, sorted by position, and always
- * advances the newest.
+ * What earlier searches have decrypted.
  *
- * @typedef {object} Cursor
- * @property {string} indexRow
- * @property {import('./indexPages').Position} position The newest unsearched entry.
- * @property {number} oldestMessageAt
- * @property {number} newestMessageAt
+ * @typedef {object} SearchCache
+ * @property {SearchText[]} texts The newest messages, newest first.
+ * @property {import('./messageScan').ScanQueue | null} queue The scan's state after `texts`.
+ * @property {number} size
+ *
+ * @typedef {{ id: string, createdAt: number, foldedBody: string }} SearchText
  */
 
-function compareCursors(left, right) {
-  return comparePositions(left.position, right.position);
+/** @returns {SearchCache} */
+function createCache() {
+  return { texts: [], queue: null, size: 0 };
 }
 
-async function readCursors(transaction, indexRows, min) {
-  await transaction.getMany(indexRows);
-  const cursors = [];
-  for (const indexRow of indexRows) {
-    const items = await readRoot(transaction, indexRow);
-    if (items.length > 0 && comparePositions(items.at(-1), min) > 0) {
-      cursors.push({
-        indexRow,
-        position: items.at(-1),
-        oldestMessageAt: items[0].createdAt,
-        newestMessageAt: items.at(-1).createdAt,
-      });
-    }
+function createSearchText({ id, createdAt, body }) {
+  return { id, createdAt, foldedBody: foldSearchText(body) };
+}
+
+function extendCache(cache, texts, queue) {
+  cache.queue = queue;
+  for (const text of texts) {
+    cache.texts.push(text);
+    cache.size += TEXT_OVERHEAD_SIZE + text.foldedBody.length;
   }
-  return cursors;
 }
 
-/** Reads the next messages, and advances or removes their `cursors`. */
-async function readBatch(transaction, cursors, min) {
-  const batch = [];
-  while (cursors.length > 0 && batch.length < ROWS_PER_TRANSACTION) {
-    const cursor = cursors.pop();
-    const count = ROWS_PER_TRANSACTION - batch.length;
-    const entries = await listEntries(transaction, cursor.indexRow, {
-      min,
-      max: cursor.position,
-      limit: count + 1,
-      isNewestFirst: true,
-    });
-    batch.push(...entries.slice(0, count));
-    if (entries.length > count) {
-      const nextCursor = { ...cursor, position: entries[count] };
-      const index = findUpperBound(cursors, nextCursor, compareCursors);
-      cursors.splice(index, 0, nextCursor);
+/** Yields every message's `SearchText`, newest first, and extends `cache`. */
+async function* generateTextBatches(context, cache) {
+  yield cache.texts;
+  cache.queue ??= await loadScanQueue(context);
+  let { queue } = cache;
+  while (queue.length > 0) {
+    context.throwIfClosed();
+    const batch = await context.database.runTransaction(transaction =>
+      readScanBatch(transaction, queue),
+    );
+    const texts = batch.rows.map(createSearchText);
+    queue = batch.queue;
+    if (cache.size < MAX_CACHE_SIZE) {
+      extendCache(cache, texts, queue);
     }
+    yield texts;
   }
-  return readMessages(transaction, batch);
 }
 
-/** Estimates progress from the part of each conversation's time span that is left. */
-function estimateFraction(cursors, conversationCount) {
-  const remainingCount = cursors.reduce(
-    (total, { position, oldestMessageAt, newestMessageAt }) =>
-      total +
-      Math.max(position.createdAt - oldestMessageAt + 1, 0) /
-        (newestMessageAt - oldestMessageAt + 1),
-    0,
+/** @returns {Promise<import('../../types/MessageStoreTypes').SearchMatch[]>} */
+async function readMatches(transaction, texts, { pattern, timeMs, limit }) {
+  const isMatch = ({ foldedBody, createdAt }) =>
+    foldedBody.search(pattern) !== -1 && !isExpired(createdAt, timeMs);
+  const matchingChunks = await transaction.mapInSlices(
+    splitIntoChunks(texts, TEXTS_PER_SLICE),
+    chunk => chunk.filter(isMatch),
   );
-  const fraction = 1 - remainingCount / conversationCount;
+  const matchingTexts = matchingChunks.flat().slice(0, limit);
+  const rows = await transaction.getMany(
+    matchingTexts.map(({ id }) => getMessageRow(id)),
+  );
+  return rows
+    .filter(Boolean)
+    .map(({ id, conversationId, body, createdAt }) => ({
+      id,
+      conversationId,
+      body,
+      createdAt,
+    }));
+}
+
+/** Returns the part of the retention period that is newer than `createdAt`. */
+function estimateFraction(createdAt, timeMs) {
+  const fraction = Math.min(Math.max(timeMs - createdAt, 0) / RETENTION_MS, 1);
   return Math.floor(fraction * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT;
 }
 
-/** Returns true when no unsearched message can be among the results. */
-function isSearchComplete(cursors, matches) {
-  const firstExcess = matches[MAX_SEARCH_RESULT_COUNT];
-  return (
-    cursors.length === 0 ||
-    (firstExcess !== undefined &&
-      comparePositions(cursors.at(-1).position, firstExcess) < 0)
-  );
-}
+/** @param {import('./messageStore').StoreContext} context */
+export function createSearch(context) {
+  const { database, getTimeMs, logFailure, scheduleTask } = context;
+  let cache = createCache();
+  /** Searches run one at a time, because each extends `cache`. */
+  let lastSearch = Promise.resolve();
 
-/**
- * @param {import('./messageStore').StoreContext} context
- * @returns {() => void} Cancels the search.
- */
-export function startSearch(context, query, onProgress) {
-  const { database, getTimeMs, throwIfClosed, logFailure } = context;
-  const foldedQuery = foldSearchText(query).trim();
-  const min = getExpiryPosition(getTimeMs());
-  let matches = [];
-  let results = [];
-  let lastProgress = null;
-  let isCancelled = false;
+  function startSearch(query, onProgress) {
+    const pattern = createSearchPattern(query);
+    let progress = {
+      messages: [],
+      fraction: 0,
+      isComplete: false,
+      isTruncated: false,
+    };
+    let isCancelled = false;
 
-  function reportProgress(fraction, isComplete) {
-    const isTruncated = isComplete && matches.length > results.length;
-    const progress = { messages: results, fraction, isComplete, isTruncated };
-    if (!isCancelled && !shallow(lastProgress, progress)) {
-      lastProgress = progress;
-      onProgress(progress);
-    }
-  }
-
-  function collectMatches(messages) {
-    const newMatches = messages.filter(({ body }) =>
-      foldSearchText(body).includes(foldedQuery),
-    );
-    if (newMatches.length > 0) {
-      matches = [...matches, ...newMatches]
-        .sort((left, right) => comparePositions(right, left))
-        .slice(0, MAX_SEARCH_RESULT_COUNT + 1);
-      results = matches.slice(0, MAX_SEARCH_RESULT_COUNT);
-    }
-  }
-
-  async function loadCursors() {
-    const catalog = await loadCatalog(context);
-    const indexRows = Object.keys(catalog).map(getIndexRow);
-    const cursors = [];
-    for (const chunk of splitIntoChunks(indexRows, ROWS_PER_TRANSACTION)) {
-      throwIfClosed();
-      if (isCancelled) {
-        break;
+    function reportProgress(changes) {
+      const newProgress = { ...progress, ...changes };
+      if (!isCancelled && !shallow(progress, newProgress)) {
+        progress = newProgress;
+        onProgress(progress);
       }
-      const chunkCursors = await database.runTransaction(transaction =>
-        readCursors(transaction, chunk, min),
-      );
-      cursors.push(...chunkCursors);
     }
-    return cursors.sort(compareCursors);
+
+    async function searchBatch(texts) {
+      const timeMs = getTimeMs();
+      // One match beyond the limit shows that the results are truncated.
+      const limit = MAX_SEARCH_RESULT_COUNT + 1 - progress.messages.length;
+      const matches = await database.runTransaction(transaction =>
+        readMatches(transaction, texts, { pattern, timeMs, limit }),
+      );
+      if (matches.length > 0) {
+        const messages = [...progress.messages, ...matches];
+        reportProgress({
+          messages: messages.slice(0, MAX_SEARCH_RESULT_COUNT),
+          isTruncated: messages.length > MAX_SEARCH_RESULT_COUNT,
+        });
+      }
+      if (texts.length > 0) {
+        reportProgress({
+          fraction: estimateFraction(texts.at(-1).createdAt, timeMs),
+        });
+      }
+    }
+
+    async function runSearch() {
+      if (!pattern || isCancelled) {
+        return;
+      }
+      for await (const texts of generateTextBatches(context, cache)) {
+        await searchBatch(texts);
+        if (isCancelled || progress.isTruncated) {
+          return;
+        }
+      }
+    }
+
+    async function expireCache() {
+      if (lastSearch === search) {
+        cache = createCache();
+      }
+    }
+
+    const search = lastSearch.then(runSearch).catch(logFailure);
+    lastSearch = search;
+    search.then(() => {
+      scheduleTask(expireCache, SEARCH_CACHE_LIFETIME_MS);
+      reportProgress({ fraction: 1, isComplete: true });
+    });
+    return () => {
+      isCancelled = true;
+    };
   }
 
-  async function runSearch() {
-    const cursors = foldedQuery === '' ? [] : await loadCursors();
-    const conversationCount = cursors.length;
-    while (!isCancelled && !isSearchComplete(cursors, matches)) {
-      collectMatches(
-        await database.runTransaction(transaction =>
-          readBatch(transaction, cursors, min),
-        ),
-      );
-      reportProgress(estimateFraction(cursors, conversationCount), false);
-      throwIfClosed();
+  /** A deletion and its undo change only trash and index rows. */
+  function applyCommit(changes) {
+    const hasChangedMessages = [...changes.keys()].some(
+      row => row.startsWith(MESSAGE_PREFIX) || row.startsWith(TRASH_QUEUE_ROW),
+    );
+    if (hasChangedMessages) {
+      cache = createCache();
     }
   }
 
-  runSearch()
-    .catch(logFailure)
-    .then(() => reportProgress(1, true));
-  return () => {
-    isCancelled = true;
-  };
+  return { startSearch, applyCommit };
 }

@@ -29,38 +29,57 @@ export function isSweepDue({ sweptAt, hasPurged, serverTimeMs }) {
     : serverTimeMs - sweptAt >= SWEEP_INTERVAL_MS;
 }
 
-/**
- * Removes the rows of one index from `orphanedRows`, one page per transaction.
- * Restarts when a commit replaces the tree, because its old pages are gone.
- */
-async function markIndex({ database, throwIfClosed }, indexRow, orphanedRows) {
-  let treePageId = null;
-  let references = [];
+function getItemRow(item) {
+  return isReference(item) ? getPageRow(item.pageId) : getMessageRow(item.id);
+}
 
-  function markItems(items) {
+/** Returns the message and page rows that the indexes at `indexRows` refer to. */
+async function markRows({ database, throwIfClosed }, indexRows) {
+  const markedRows = new Set();
+  /** The unread roots and pages. A root has no `reference`. */
+  const nodes = indexRows.map(indexRow => ({ indexRow }));
+
+  async function markNode(transaction, { indexRow, reference }) {
+    const pageItems = reference ? await readPage(transaction, reference) : [];
+    // A page is missing once a commit has replaced it. The root leads to its replacement.
+    const items =
+      pageItems.length > 0 ? pageItems : await readRoot(transaction, indexRow);
     for (const item of items) {
-      orphanedRows.delete(
-        isReference(item) ? getPageRow(item.pageId) : getMessageRow(item.id),
-      );
-    }
-    return items.filter(isReference);
-  }
-
-  async function markNextPage(transaction) {
-    const rootItems = await readRoot(transaction, indexRow);
-    if (rootItems[0]?.pageId === treePageId) {
-      const items = await readPage(transaction, references.pop());
-      references.push(...markItems(items));
-    } else {
-      treePageId = rootItems[0]?.pageId;
-      references = markItems(rootItems);
+      const row = getItemRow(item);
+      if (isReference(item) && !markedRows.has(row)) {
+        nodes.push({ indexRow, reference: item });
+      }
+      markedRows.add(row);
     }
   }
 
-  do {
+  while (nodes.length > 0) {
     throwIfClosed();
-    await database.runTransaction(markNextPage);
-  } while (references.length > 0);
+    const batch = nodes.splice(0, ROWS_PER_TRANSACTION);
+    await database.runTransaction(async transaction => {
+      await transaction.getMany(
+        batch.map(({ indexRow, reference }) =>
+          reference ? getItemRow(reference) : indexRow,
+        ),
+      );
+      await transaction.mapInSlices(batch, node => markNode(transaction, node));
+    });
+  }
+  return markedRows;
+}
+
+async function findOrphanedRows(context) {
+  // Listed before the marking, so that a row written meanwhile is kept.
+  const rows = await context.database.runTransaction(({ listKeys }) =>
+    listKeys(STORE_PREFIX),
+  );
+  const indexRows = Object.keys(await loadCatalog(context)).map(getIndexRow);
+  const markedRows = await markRows(context, indexRows);
+  return rows.filter(
+    row =>
+      !markedRows.has(row) &&
+      (row.startsWith(MESSAGE_PREFIX) || row.startsWith(PAGE_PREFIX)),
+  );
 }
 
 /** A message that was stored again since the marking is kept. */
@@ -91,21 +110,8 @@ export async function sweepOrphanedRows(context, locateMessage, serverTimeMs) {
       }
     });
 
-  const rows = await runTransaction(({ listKeys }) => listKeys(STORE_PREFIX));
-  const orphanedRows = new Set(
-    rows.filter(
-      row => row.startsWith(MESSAGE_PREFIX) || row.startsWith(PAGE_PREFIX),
-    ),
-  );
-  const catalog = await loadCatalog(context);
-  for (const conversationKey of Object.keys(catalog)) {
-    await markIndex(context, getIndexRow(conversationKey), orphanedRows);
-  }
-
-  for (const chunk of splitIntoChunks(
-    [...orphanedRows],
-    ROWS_PER_TRANSACTION,
-  )) {
+  const orphanedRows = await findOrphanedRows(context);
+  for (const chunk of splitIntoChunks(orphanedRows, ROWS_PER_TRANSACTION)) {
     context.throwIfClosed();
     await runIfTrashUnused(transaction =>
       removeOrphanedRows(transaction, chunk, locateMessage),

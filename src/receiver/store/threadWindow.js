@@ -1,8 +1,8 @@
 import { comparePositions, prefetchNewestPages } from './indexPages';
 import { listEntries } from './messageIndex';
 
-export const INITIAL_MESSAGE_COUNT = 20;
-export const PAGE_MESSAGE_COUNT = 40;
+const INITIAL_MESSAGE_COUNT = 20;
+const PAGE_MESSAGE_COUNT = 40;
 
 /** How many messages precede the anchor, unless it is near the end. */
 const CONTEXT_MESSAGE_COUNT = 5;
@@ -44,9 +44,12 @@ function listNewerEntries(source, min, limit) {
   });
 }
 
-/** @returns {Promise<ThreadWindow>} */
+/**
+ * @param {WindowSource} source
+ * @returns {Promise<ThreadWindow>}
+ */
 export async function findNewestWindow(source) {
-  await prefetchNewestPages(source.reader, source.indexRow);
+  await prefetchNewestPages(source.reader, [source.indexRow]);
   const olderBound = await findOlderBound(source, null, INITIAL_MESSAGE_COUNT);
   return { olderBound, newerBound: null };
 }

@@ -11,9 +11,9 @@ import {
   saveRecord,
   updateRecord,
 } from './conversations';
+import { eraseMessages } from './erase';
 import { comparePositions, readRoot, writeRoot } from './indexPages';
 import { listEntries, updateIndex } from './messageIndex';
-import { eraseMessages } from './purge';
 import {
   TRASH_QUEUE_ROW,
   getDeletionIndexRow,
@@ -196,7 +196,7 @@ export function createTrash(context, locateMessage) {
   async function emptyTrash() {
     let deletionNumber = await database.runTransaction(claimDeletion);
     while (deletionNumber !== null) {
-      await eraseMessages(context, getDeletionIndexRow(deletionNumber));
+      await eraseMessages(context, [getDeletionIndexRow(deletionNumber)]);
       await database.runTransaction(transaction =>
         dequeueDeletion(transaction, deletionNumber),
       );

@@ -1,3 +1,5 @@
+import { RETENTION_MS } from '../../../src/protocol/limits';
+import { SEARCH_CACHE_LIFETIME_MS } from '../../../src/receiver/store/search';
 import {
   LARGE_INBOX,
   SMALL_INBOX,
@@ -7,6 +9,7 @@ import {
 } from './sampleInbox';
 import {
   FIRST_ADDRESS,
+  IOS_INLINE_ROW_LENGTH,
   createMessage,
   createMessages,
   createRange,
@@ -15,7 +18,6 @@ import {
 } from './storeHarness';
 
 const MAX_RATIO = 1.5;
-const IOS_INLINE_ROW_LENGTH = 1024;
 
 const sumLengths = values =>
   values.reduce((total, value) => total + (value?.length ?? 0), 0);
@@ -59,7 +61,7 @@ describe('with 30,000 messages against 1,000', () => {
   async function measureCopy(harness, operation) {
     const copy = await harness.openCopy();
     const cost = await measureCost(copy, () => operation(copy));
-    copy.close();
+    copy.closeHarness();
     return cost;
   }
 
@@ -112,6 +114,68 @@ test('stores a message with one read and one write', async () => {
   expect(cost.callCount).toBe(2);
 });
 
+describe('with 50 conversations', () => {
+  async function openSmallInbox() {
+    const harness = await openHarness();
+    await fillInbox(harness, SMALL_INBOX);
+    return harness;
+  }
+
+  test('stores 500 messages with two reads, one write and one removal', async () => {
+    const harness = await openSmallInbox();
+    const messages = createRange(500, 1000).map(seq =>
+      createSampleMessage(seq, seq % 60),
+    );
+
+    const cost = await measureCost(harness, () =>
+      harness.addMessages(messages),
+    );
+
+    expect(cost.callCount).toBe(4);
+  });
+
+  test('purges with fewer storage calls than conversations', async () => {
+    const harness = await openSmallInbox();
+    harness.advanceTime(RETENTION_MS);
+
+    const cost = await measureCost(harness, harness.purgeExpired);
+
+    expect(cost.callCount).toBeLessThan(SMALL_INBOX.conversationCount);
+  });
+});
+
+describe('a search', () => {
+  const measureSearch = (harness, query) =>
+    measureCost(harness, () => harness.runSearch(query));
+
+  test('stops reading at the result limit', async () => {
+    const harness = await openHarnessWith(createMessages(1000));
+
+    const cost = await measureSearch(harness, 'message');
+
+    expect(cost.readRowCount).toBeLessThan(700);
+  });
+
+  test('reads only its matches after an earlier search', async () => {
+    const harness = await openHarnessWith(createMessages(300));
+    await harness.runSearch('absent');
+
+    const cost = await measureSearch(harness, 'message 123');
+
+    expect(cost.readRowCount).toBe(1);
+  });
+
+  test('reads every message again after the cache has expired', async () => {
+    const harness = await openHarnessWith(createMessages(300));
+    await harness.runSearch('absent');
+    harness.advanceTime(SEARCH_CACHE_LIFETIME_MS);
+
+    const cost = await measureSearch(harness, 'absent');
+
+    expect(cost.readRowCount).toBeGreaterThan(300);
+  });
+});
+
 test('marks 3,000 messages read by writing two rows', async () => {
   const harness = await openHarnessWith(createMessages(3000));
 
@@ -130,7 +194,7 @@ test('opens 3,000 unread messages by reading at most 30 rows', async () => {
   expect(cost.readRowCount).toBeLessThanOrEqual(30);
 });
 
-test('purges by reading at most three rows when nothing has expired', async () => {
+test('purges by reading three rows when nothing has expired', async () => {
   const harness = await openHarnessWith(createMessages(100));
   await harness.purgeExpired();
 

@@ -10,7 +10,7 @@ function openConversations(count) {
   );
 }
 
-const listIds = ({ store }) =>
+const listConversationIds = ({ store }) =>
   store.inbox.getState().conversations.map(({ id }) => id);
 
 test('loads an empty store completely', async () => {
@@ -38,7 +38,9 @@ test('loads the pinned and the newest conversations first', async () => {
     0,
     FIRST_SCREEN_ROW_COUNT,
   );
-  expect(listIds(harness)).toEqual(expectedIndexes.map(getSampleAddress));
+  expect(listConversationIds(harness)).toEqual(
+    expectedIndexes.map(getSampleAddress),
+  );
 });
 
 test('loads the other conversations in the background', async () => {
@@ -46,7 +48,7 @@ test('loads the other conversations in the background', async () => {
 
   await harness.loadInbox();
 
-  expect(listIds(harness)).toEqual(
+  expect(listConversationIds(harness)).toEqual(
     createRange(60).reverse().map(getSampleAddress),
   );
 });
@@ -60,7 +62,7 @@ test('is not loaded as empty after the whole first screen was deleted', async ()
 
   await harness.store.loadViews();
 
-  expect(listIds(harness)).toEqual([getSampleAddress(0)]);
+  expect(listConversationIds(harness)).toEqual([getSampleAddress(0)]);
 });
 
 test('keeps the identity of an unchanged conversation', async () => {
@@ -89,7 +91,7 @@ test("shows another tab's commit", async () => {
   await otherTab.addMessages([createSampleMessage(2, 0)]);
   await harness.flushTransactions();
 
-  expect(listIds(harness)).toEqual([0, 1].map(getSampleAddress));
+  expect(listConversationIds(harness)).toEqual([0, 1].map(getSampleAddress));
 });
 
 test('hides an expired conversation', async () => {
@@ -108,5 +110,5 @@ test('shows a hidden conversation again when the clock is corrected', async () =
   harness.advanceTime(-RETENTION_MS);
   await harness.store.loadViews();
 
-  expect(listIds(harness)).toEqual([getSampleAddress(0)]);
+  expect(listConversationIds(harness)).toEqual([getSampleAddress(0)]);
 });

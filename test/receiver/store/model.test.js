@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { MAX_SEARCH_RESULT_COUNT } from '../../../src/receiver/store/search';
 import { UNDO_PERIOD_MS } from '../../../src/receiver/store/trash';
 import { HOUR_MS } from '../../../src/utils/durations';
 import {
@@ -7,6 +8,7 @@ import {
   SECOND_ADDRESS,
   createMessage,
   createRange,
+  listIds,
   openHarness,
 } from './storeHarness';
 
@@ -84,6 +86,13 @@ const OPERATIONS = {
     model.messages.push(...(deletion?.messages ?? []));
     await deletion?.undoDeletion();
   },
+  async searchMessages(harness, model) {
+    const expected = [...model.messages].sort(compareMessages).reverse();
+    const { messages } = await harness.runSearch('message');
+    expect(listIds(messages)).toEqual(
+      listIds(expected.slice(0, MAX_SEARCH_RESULT_COUNT)),
+    );
+  },
   async purgeExpired(harness, model, { ageHours }) {
     const durationMs = UNDO_PERIOD_MS + (ageHours * HOUR_MS) / 2;
     model.nowMs += durationMs;
@@ -145,7 +154,7 @@ async function runSteps(steps) {
   await restarted.loadInbox();
   await expectAgreement(restarted, model);
   expect(harness.logger.listWarnings()).toEqual([]);
-  harness.close();
+  harness.closeHarness();
 }
 
 test('agrees with a plain array after any sequence of operations', async () => {

@@ -1,12 +1,14 @@
 import { RETENTION_MS } from '../../../src/protocol/limits';
 import { SWEEP_INTERVAL_MS } from '../../../src/receiver/store/sweep';
 import { DAY_MS } from '../../../src/utils/durations';
+import { createSampleMessage } from './sampleInbox';
 import {
   FIRST_ADDRESS,
   NOW_MS,
   SECOND_ADDRESS,
   createMessage,
   createMessages,
+  createRange,
   getMessageId,
   openHarnessWith,
 } from './storeHarness';
@@ -38,6 +40,23 @@ test('erases only the expired messages', async () => {
   expect(await listMessageRows(harness)).toEqual([
     `messages/message/${getMessageId(450)}`,
   ]);
+});
+
+test('erases the expired messages of conversations of any length', async () => {
+  const messages = createRange(900).map(seq =>
+    createSampleMessage(seq, Math.floor(Math.sqrt(seq)), {
+      createdAt: seq % 10 === 0 ? NOW_MS : EXPIRED_TIME_MS,
+    }),
+  );
+  const harness = await openHarnessWith(messages);
+
+  await harness.purgeExpired();
+
+  expect((await listMessageRows(harness)).sort()).toEqual(
+    messages
+      .filter(({ createdAt }) => createdAt === NOW_MS)
+      .map(({ id }) => `messages/message/${id}`),
+  );
 });
 
 test('erases by serverTimeMs, whatever the estimated time', async () => {

@@ -2,6 +2,7 @@ import { RETENTION_MS } from '../../../src/protocol/limits';
 import { UNDO_PERIOD_MS } from '../../../src/receiver/store/trash';
 import {
   FIRST_ADDRESS,
+  IOS_INLINE_ROW_LENGTH,
   NOW_MS,
   SECOND_ADDRESS,
   createMessage,
@@ -9,8 +10,6 @@ import {
   getMessageId,
   openHarnessWith,
 } from './storeHarness';
-
-const IOS_INLINE_ROW_LENGTH = 1024;
 
 /** Makes message rows and conversation rows longer than the iOS limit. */
 const LONG_BODY = '验证码'.repeat(100);
@@ -69,7 +68,7 @@ describe.each(['android', 'ios'])('a kill at any write on %s', platform => {
       await operation(harness).catch(error =>
         expect(error.reason).toBe('storage_failed'),
       );
-      harness.close();
+      harness.closeHarness();
       restarts.push(await harness.openCopy());
     } while (isKilled());
     return restarts;

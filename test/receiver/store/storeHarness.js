@@ -14,12 +14,16 @@ export const BASE_TIME_MS = NOW_MS - DAY_MS;
 export const FIRST_ADDRESS = '+923001234567';
 export const SECOND_ADDRESS = '+923007654321';
 
+/** AsyncStorage on iOS writes a longer row to a file of its own. */
+export const IOS_INLINE_ROW_LENGTH = 1024;
+
 export const createRange = (count, start = 0) =>
   Array.from({ length: count }, (_, index) => start + index);
 
 export const getMessageId = seq =>
   `00000000-0000-4000-8000-${String(seq).padStart(12, '0')}`;
 
+export const listIds = items => items.map(({ id }) => id);
 export const listSeqs = messages => messages.map(({ seq }) => seq);
 
 /** By default, an unread inbound message that sorts by `seq`. */
@@ -92,11 +96,11 @@ export async function openHarness({
         operation(transaction, ...parameters),
       );
 
-  function close() {
+  function closeHarness() {
     store.close();
     database.close();
   }
-  registerTeardown(close);
+  registerTeardown(closeHarness);
 
   async function openThread(conversationId = FIRST_ADDRESS, options) {
     const conversationKey = store.getConversationKey(conversationId);
@@ -123,14 +127,29 @@ export async function openHarness({
     return state.conversations;
   }
 
+  /** Resolves with every progress report of a complete search. */
+  function collectSearchProgress(query) {
+    const reports = [];
+    return new Promise(resolve => {
+      store.searchMessages(query, progress => {
+        reports.push(progress);
+        if (progress.isComplete) {
+          resolve(reports);
+        }
+      });
+    });
+  }
+
   return {
     store,
     storage,
     logger,
-    close,
+    closeHarness,
     openThread,
     listMessages,
     loadInbox,
+    collectSearchProgress,
+    runSearch: async query => (await collectSearchProgress(query)).at(-1),
     addMessages: (messages, displayName = null) =>
       bindTransaction(store.addMessages)(
         messages.map(message => ({ message, displayName })),

@@ -15,7 +15,7 @@ async function openThreadWith(messages, options) {
   const harness = await openHarnessWith(messages);
   const thread = await harness.openThread(FIRST_ADDRESS, options);
   async function getState() {
-    // Another tab's commit takes one transaction to read and one to project.
+    // Another tab's commit takes one transaction to read and one to publish.
     await harness.flushTransactions();
     await harness.flushTransactions();
     return thread.store.getState();
