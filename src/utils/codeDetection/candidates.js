@@ -1,5 +1,5 @@
 import { parseCodeDigits } from './normalizeBody';
-import { hasTag } from './tokens';
+import { hasAnyTag, hasTag } from './tokens';
 
 /** @typedef {import('./tokens').Token} Token */
 
@@ -43,6 +43,9 @@ export function listCandidates(tokens) {
   let sentenceTags = new Set();
   let isAfterKeyword = false;
   tokens.forEach((token, index) => {
+    if (token.tags.length === 0) {
+      return;
+    }
     for (const tag of token.tags) {
       messageTags.add(tag);
       sentenceTags.add(tag);
@@ -93,7 +96,7 @@ function getNeighbors(tokens, index) {
   let labelIndex = endIndex - 1;
   while (
     index - labelIndex < MAX_NEIGHBOR_COUNT &&
-    hasTag(tokens[labelIndex], 'copula', 'filler', 'numberWord')
+    hasAnyTag(tokens[labelIndex], ['copula', 'filler', 'numberWord'])
   ) {
     labelIndex -= 1;
   }
@@ -118,6 +121,6 @@ function hasLetterPrefix(tokens, index) {
     areJoined(hyphen, tokens[index]) &&
     hyphen.text === '-' &&
     LETTER_PREFIX.test(letters.text) &&
-    (!hasTag(letters, ...LABEL_TAGS) || hasTag(tokens[index - 4], 'keyword'))
+    (!hasAnyTag(letters, LABEL_TAGS) || hasTag(tokens[index - 4], 'keyword'))
   );
 }

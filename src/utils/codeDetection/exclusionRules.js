@@ -6,7 +6,7 @@ import {
   isAtClauseEnd,
 } from './candidates';
 import { parseCodeDigits } from './normalizeBody';
-import { hasTag } from './tokens';
+import { hasAnyTag, hasTag } from './tokens';
 
 /** Characters that make a joined number part of a mask, hash or identifier. */
 const IDENTIFIER_PART = /^[a-z*•●×+/@]/;
@@ -32,7 +32,7 @@ export const EXCLUSION_RULES = [
 function isPartOfIdentifier({ previous, token, next }) {
   const isIdentifierPart = neighbor =>
     IDENTIFIER_PART.test(neighbor.text) &&
-    !hasTag(neighbor, 'keyword', 'copula');
+    !hasAnyTag(neighbor, ['keyword', 'copula']);
   return (
     (areJoined(previous, token) && isIdentifierPart(previous)) ||
     (areJoined(token, next) && isIdentifierPart(next))
@@ -82,8 +82,8 @@ function isOtherCode({ label }) {
 function isLabelledNumber(candidate) {
   const { label, connectors, isAfterKeyword } = candidate;
   const hasNumberWord = connectors.some(token => hasTag(token, 'numberWord'));
-  const hasLabel = hasTag(label, 'accountLabel', 'numberLabel');
-  if (hasTag(label, 'keyword', 'entry') || !(hasLabel || hasNumberWord)) {
+  const hasLabel = hasAnyTag(label, ['accountLabel', 'numberLabel']);
+  if (hasAnyTag(label, ['keyword', 'entry']) || !(hasLabel || hasNumberWord)) {
     return false;
   }
   if (!hasLabel && isAfterCopula(candidate) && hasTypicalLength(candidate)) {

@@ -60,34 +60,58 @@ const WORD =
   /\d+(?:[-./]\d+){0,7}|[a-z]+|[\u0621-\u064a\u0671-\u06d3]+|[\u0900-\u0963]+|[^ ]/g;
 const ARABIC_LETTER = /[\u0621-\u064a]/;
 
+const SENTENCE_ENDS = [...'.!?\n|۔؟।。'];
+const CLAUSE_ENDS = [...',;،؛、'];
+
+/** A phrase with one of these keys as a tag also has the value. */
+const IMPLIED_TAGS = {
+  verificationCode: 'keyword',
+  sentenceEnd: 'clauseEnd',
+  conjunction: 'clauseEnd',
+};
+
 let cachedLexicon = null;
 
-/** Splits folded text into words, each with its index in `text`. */
-export function splitWords(text) {
-  return Array.from(text.matchAll(WORD), match => ({
-    text: match[0],
-    start: match.index,
-  }));
+export function splitWords(foldedText) {
+  return foldedText.match(WORD) ?? [];
 }
 
-/** Returns the listed form of `word`, which for Arabic has no clitics. */
-export function findListedForm(word) {
-  const { vocabulary } = getLexicon();
+/**
+ * Divides `words` into consecutive phrases. An unlisted word is a phrase with
+ * no tags.
+ *
+ * @returns {Array<{ firstIndex: number, lastIndex: number, tags: string[] }>}
+ */
+export function matchPhrases(words) {
+  const { trie, vocabulary } = getLexicon();
+  const listedForms = words.map(word => findListedForm(vocabulary, word));
+  const phrases = [];
+  let index = 0;
+  while (index < words.length) {
+    const phrase = matchLongestPhrase(trie, listedForms, index);
+    phrases.push(phrase);
+    index = phrase.lastIndex + 1;
+  }
+  return phrases;
+}
+
+/** Returns the form of `word` in `vocabulary`, which for Arabic has no clitics. */
+function findListedForm(vocabulary, word) {
   if (vocabulary.has(word) || !ARABIC_LETTER.test(word)) {
     return word;
   }
   return listStems(word).find(stem => vocabulary.has(stem)) ?? word;
 }
 
-/** Matches the longest phrase at `startIndex`. An unlisted word has no tags. */
-export function matchPhrase(words, startIndex) {
-  let phrase = { wordCount: 1, tags: [] };
-  let node = getLexicon().trie.children.get(words[startIndex]);
-  for (let wordCount = 1; node; wordCount += 1) {
+function matchLongestPhrase(trie, words, firstIndex) {
+  const phrase = { firstIndex, lastIndex: firstIndex, tags: [] };
+  let node = trie.children.get(words[firstIndex]);
+  for (let index = firstIndex; node; index += 1) {
     if (node.tags.length > 0) {
-      phrase = { wordCount, tags: node.tags };
+      phrase.lastIndex = index;
+      phrase.tags = node.tags;
     }
-    node = node.children.get(words[startIndex + wordCount]);
+    node = node.children.get(words[index + 1]);
   }
   return phrase;
 }
@@ -105,12 +129,14 @@ function buildLexicon() {
       addPhrase(lexicon, phrase.trim(), tag);
     }
   }
+  SENTENCE_ENDS.forEach(mark => addPhrase(lexicon, mark, 'sentenceEnd'));
+  CLAUSE_ENDS.forEach(mark => addPhrase(lexicon, mark, 'clauseEnd'));
   return lexicon;
 }
 
 function addPhrase({ trie, vocabulary }, phrase, tag) {
   let node = trie;
-  for (const word of phrase.match(WORD)) {
+  for (const word of splitWords(phrase)) {
     vocabulary.add(word);
     if (!node.children.has(word)) {
       node.children.set(word, createTrieNode());
@@ -118,6 +144,9 @@ function addPhrase({ trie, vocabulary }, phrase, tag) {
     node = node.children.get(word);
   }
   node.tags.push(tag);
+  if (tag in IMPLIED_TAGS) {
+    node.tags.push(IMPLIED_TAGS[tag]);
+  }
 }
 
 function createTrieNode() {

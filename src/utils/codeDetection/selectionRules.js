@@ -4,7 +4,7 @@ import {
   isAmbiguous,
   isAtClauseEnd,
 } from './candidates';
-import { hasTag } from './tokens';
+import { hasAnyTag, hasTag } from './tokens';
 
 /** From the strongest evidence to the weakest. The first rule to match wins. */
 export const SELECTION_RULES = [
@@ -24,7 +24,7 @@ function isNamedVerificationCode(candidate) {
   return (
     hasTag(label, 'verificationCode') ||
     (isAtClauseStart(candidate) &&
-      hasTag(following[0], 'copula', 'possessive') &&
+      hasAnyTag(following[0], ['copula', 'possessive']) &&
       isFollowedBy(candidate, 'verificationCode', 6))
   );
 }
@@ -39,7 +39,7 @@ function isStatedAsCode(candidate) {
   const { label, previous, following, sentenceTags } = candidate;
   // "OTP (ref: 4821) is 660934": a field's value is left to the weaker rules.
   const isFieldValue =
-    hasTag(label, 'accountLabel', 'numberLabel') && previous.text === ':';
+    hasAnyTag(label, ['accountLabel', 'numberLabel']) && previous.text === ':';
   return (
     sentenceTags.has('keyword') &&
     !isFieldValue &&

@@ -1,9 +1,9 @@
-import { findListedForm, matchPhrase, splitWords } from './lexicon';
+import { matchPhrases, splitWords } from './lexicon';
 
 /**
  * A listed phrase, a number or one other word. Besides the tags of the word
- * lists, it can have `number`, `sentenceEnd`, `clauseEnd`, `keyword` (names
- * what may be a verification code) or `otherCode` (names another kind).
+ * lists, it can have `number`, `keyword` (names what may be a verification
+ * code) or `otherCode` (names another kind).
  *
  * @typedef {object} Token
  * @property {string} text
@@ -11,55 +11,51 @@ import { findListedForm, matchPhrase, splitWords } from './lexicon';
  * @property {string[]} tags
  */
 
-const SENTENCE_ENDS = new Set('.!?\n|۔؟।。');
-const CLAUSE_ENDS = new Set(',;،؛、');
+const CODE_NAME_TAGS = ['code', 'leadingCode', 'pin'];
+const isCodeNameTag = tag => CODE_NAME_TAGS.includes(tag);
 
 /** @returns {Token[]} */
 export function tokenizeText(text) {
   const tokens = splitPhrases(text);
   tokens.forEach((token, index) => {
-    if (hasTag(token, 'code', 'leadingCode', 'pin')) {
+    if (token.tags.some(isCodeNameTag)) {
       tagCodeName(tokens, index);
-    } else if (hasTag(token, 'verificationCode')) {
-      addTags(token, ['keyword']);
     }
   });
   return tokens;
 }
 
-/** Returns true when `token` exists and has one of `tags`. */
-export function hasTag(token, ...tags) {
-  return token !== undefined && token.tags.some(tag => tags.includes(tag));
+/** Returns true when `token` exists and has `tag`. */
+export function hasTag(token, tag) {
+  return token !== undefined && token.tags.includes(tag);
+}
+
+export function hasAnyTag(token, tags) {
+  return tags.some(tag => hasTag(token, tag));
 }
 
 function splitPhrases(text) {
   const words = splitWords(text);
-  const listedForms = words.map(word => findListedForm(word.text));
-  const tokens = [];
-  let index = 0;
-  while (index < words.length) {
-    const { wordCount, tags } = matchPhrase(listedForms, index);
-    const { start } = words[index];
-    const lastWord = words[index + wordCount - 1];
-    const phrase = text.slice(start, lastWord.start + lastWord.text.length);
-    tokens.push({
-      text: phrase,
+  const starts = findWordStarts(text, words);
+  return matchPhrases(words).map(({ firstIndex, lastIndex, tags }) => {
+    const start = starts[firstIndex];
+    const isNumber = text[start] >= '0' && text[start] <= '9';
+    return {
+      text: text.slice(start, starts[lastIndex] + words[lastIndex].length),
       start,
-      tags: tags.concat(getStructureTags(phrase, tags)),
-    });
-    index += wordCount;
-  }
-  return tokens;
+      tags: isNumber ? [...tags, 'number'] : tags,
+    };
+  });
 }
 
-function getStructureTags(phrase, listedTags) {
-  if (SENTENCE_ENDS.has(phrase)) {
-    return ['sentenceEnd', 'clauseEnd'];
-  }
-  if (CLAUSE_ENDS.has(phrase) || listedTags.includes('conjunction')) {
-    return ['clauseEnd'];
-  }
-  return /^\d/.test(phrase) ? ['number'] : [];
+/** Returns the index of each word in `text`. `matchAll` is slower without a JIT. */
+function findWordStarts(text, words) {
+  let end = 0;
+  return words.map(word => {
+    const start = text.indexOf(word, end);
+    end = start + word.length;
+    return start;
+  });
 }
 
 /** Tags the word for "code" at `index`, and its qualifier, with their kind. */
@@ -79,13 +75,19 @@ function getKindTags(qualifier) {
     return ['otherCode'];
   }
   if (
-    hasTag(qualifier, 'verification', 'purpose', 'handover', 'verificationCode')
+    hasAnyTag(qualifier, [
+      'verification',
+      'purpose',
+      'handover',
+      'verificationCode',
+    ])
   ) {
     return ['keyword', 'verificationCode'];
   }
   return null;
 }
 
+/** Replaces `token.tags`, because the lexicon shares the old array. */
 function addTags(token, tags) {
-  token.tags.push(...tags);
+  token.tags = [...token.tags, ...tags];
 }
