@@ -2,6 +2,7 @@ const { initializeApp } = require('firebase-admin/app');
 const { getFirestore } = require('firebase-admin/firestore');
 const { onDocumentCreated } = require('firebase-functions/firestore');
 const { onCall } = require('firebase-functions/https');
+const { setGlobalOptions } = require('firebase-functions/options');
 const { defineSecret, defineString } = require('firebase-functions/params');
 const { onSchedule } = require('firebase-functions/scheduler');
 const { createLinkCode } = require('./src/createLinkCode');
@@ -20,6 +21,9 @@ const { createWebPushService } = require('./src/webPushService');
  * @property {import('./src/webPushService').PushService | null} pushService
  *   Null when the operator has left VAPID_PUBLIC_KEY empty.
  */
+
+// The app calls this region, and its Content-Security-Policy allows no other.
+setGlobalOptions({ region: 'us-central1' });
 
 const vapidPublicKey = defineString('VAPID_PUBLIC_KEY', {
   description: 'Web Push public key (base64url). Empty turns Web Push off.',
