@@ -22,7 +22,10 @@ const { MAX_LINK_COUNT } = require('./limits');
  * @property {Timestamp | null} unlinkedAt
  */
 
-/** `envelopes` is last, so an `unlink` envelope outlasts a failed deletion. */
+/**
+ * In order of deletion. If one fails, the `unlink` envelope is still there, and
+ * the purge applies it again.
+ */
 const SUBCOLLECTION_NAMES = ['pushTokens', 'presence', 'envelopes'];
 
 function getChannelReference(firestore, channelId) {

@@ -3,8 +3,8 @@ const { unlinkChannel } = require('./unlinkChannel');
 const { wakeReceiver } = require('./wakeReceiver');
 
 /**
- * Only the newest `sms_in` on the relay pushes, which collapses a burst without
- * a write. An envelope that is already deleted was acknowledged and needs none.
+ * Returns true when `envelopeId` is the channel's newest `sms_in`. Only that one
+ * pushes, so a batch causes one push and a deleted envelope causes none.
  */
 async function isNewestSms(firestore, channelId, envelopeId) {
   const { docs } = await getChannelReference(firestore, channelId)
@@ -18,7 +18,8 @@ async function isNewestSms(firestore, channelId, envelopeId) {
 }
 
 /**
- * Reacts to a created envelope. Triggers fire at least once, in any order.
+ * Applies an `unlink` envelope, or pushes for an `sms_in`. The trigger can fire
+ * more than once for an envelope, and out of order.
  *
  * @param {import('..').ServerServices} services
  */

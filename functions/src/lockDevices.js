@@ -2,11 +2,12 @@ const { Timestamp } = require('firebase-admin/firestore');
 
 /**
  * Serialises `transaction` with every other transaction that locks one of
- * `uids`, by reading and writing `deviceLocks/{uid}`. It must be the last read.
+ * `uids`, by reading and writing `deviceLocks/{uid}`. Firestore allows no
+ * `transaction.get` after a write, so call this after the last one.
  *
- * Whatever adds a code or a link takes this lock, so the holder can query those
- * devices' channels outside the transaction. A query inside it would make
- * unrelated devices contend: the emulator locks the whole collection for one.
+ * `createLinkCode` and `redeemCode` both take this lock, so its holder can query
+ * the channels of `uids` outside the transaction. In the emulator, a query
+ * inside a transaction locks the whole collection.
  */
 async function lockDevices(firestore, transaction, uids) {
   const references = uids.map(uid =>

@@ -4,7 +4,7 @@ const { assertCodeRedeemable, getChannelReference } = require('./channels');
 async function resolveLinkCode(firestore, { uid, channelId }) {
   const snapshot = await getChannelReference(firestore, channelId).get();
   const channel = snapshot.data();
-  // The receiver starts again from here when `redeemCode`'s response is lost.
+  // The receiver repeats this call when the response of `redeemCode` is lost.
   if (channel?.receiverId !== uid) {
     assertCodeRedeemable(channel);
   }

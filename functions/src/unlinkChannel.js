@@ -6,7 +6,8 @@ const {
 const { wakeReceiver } = require('./wakeReceiver');
 
 /**
- * Applies an `unlink` envelope. Idempotent.
+ * Sets the channel's state to `unlinked`, wakes its receiver and deletes its
+ * subcollections. Idempotent.
  *
  * @param {import('..').ServerServices} services
  */
