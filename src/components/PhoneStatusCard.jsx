@@ -17,7 +17,30 @@ function getBatteryState(battery) {
   return isBatteryLow(battery) ? 'lowBattery' : 'notCharging';
 }
 
-/** Whether the SIM phone is sharing, its battery, and whether all is well. */
+function getSharingRowProps({ isPaused, issues }, t, colors) {
+  if (isPaused) {
+    return {
+      icon: 'pause-circle-outline',
+      color: colors.warning,
+      title: t('simPhone.pausedTitle'),
+      description: t('simPhone.pausedBody'),
+    };
+  }
+  if (issues.includes('receive_sms_denied')) {
+    return {
+      icon: 'message-off-outline',
+      color: colors.error,
+      title: t('linkedDevices.stoppedTitle'),
+    };
+  }
+  return {
+    icon: 'message-processing-outline',
+    title: t('simPhone.sharingTitle'),
+    description: t('simPhone.sharingBody'),
+  };
+}
+
+/** The sharing state and battery of `phone`, and "All set" if it has no problem. */
 export default function PhoneStatusCard({ phone }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -31,20 +54,7 @@ export default function PhoneStatusCard({ phone }) {
     !isBatteryLow(battery);
   return (
     <TonalCard>
-      {isPaused ? (
-        <ListRow
-          icon="pause-circle-outline"
-          color={colors.warning}
-          title={t('simPhone.pausedTitle')}
-          description={t('simPhone.pausedBody')}
-        />
-      ) : (
-        <ListRow
-          icon="message-processing-outline"
-          title={t('simPhone.sharingTitle')}
-          description={t('simPhone.sharingBody')}
-        />
-      )}
+      <ListRow {...getSharingRowProps(phone, t, colors)} />
       {battery && (
         <ListRow
           icon={ICON_BY_BATTERY_STATE[batteryState]}

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import useAction from '../hooks/useAction';
 import useGrantPermission from '../hooks/useGrantPermission';
-import useRuntimeState from '../hooks/useRuntimeState';
 import useServices from '../hooks/useServices';
 import useSharer from '../hooks/useSharer';
 import useSharerState from '../hooks/useSharerState';
@@ -17,15 +16,13 @@ function getRecipient({ displayName, address }, regionCode) {
     : isolateLeftToRight(formatAddress(address, regionCode));
 }
 
-/** A banner for each condition that stops or delays sharing. */
+/** A banner for the last failed reply, and one for each `PhoneIssue`. */
 export default function SharerNotices() {
   const { t } = useTranslation();
   const { systemSettings } = useServices();
   const sharer = useSharer();
   const runAction = useAction();
   const grantPermission = useGrantPermission();
-  const isOffline = useRuntimeState(state => state.isOffline);
-  const hasPendingUnlinks = useRuntimeState(state => state.hasPendingUnlinks);
   const issues = useSharerState(state => state.issues);
   const failedReply = useSharerState(state => state.failedReply);
   const regionCode = useSharerState(state => getRegionCode(state.sims, null));
@@ -42,16 +39,6 @@ export default function SharerNotices() {
 
   return (
     <>
-      {isOffline && (
-        <NoticeBanner
-          icon="wifi-off"
-          text={t(
-            hasPendingUnlinks
-              ? 'linkedDevices.offlineUnlink'
-              : 'linkedDevices.offline',
-          )}
-        />
-      )}
       {failedReply && (
         <NoticeBanner
           icon="alert-circle-outline"

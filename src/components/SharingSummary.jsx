@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
+import useRuntimeState from '../hooks/useRuntimeState';
 import useSharerState from '../hooks/useSharerState';
 import useTimeFormat from '../hooks/useTimeFormat';
 import { getToneColors } from '../theme';
@@ -13,6 +14,7 @@ function useSummary() {
   const { devices, issues, isPaused, lastRelayedAt } = useSharerState(
     state => state,
   );
+  const isOffline = useRuntimeState(state => state.isOffline);
   const count = devices.filter(device => !device.isBroken).length;
   if (count === 0 || issues.includes('receive_sms_denied')) {
     return {
@@ -30,6 +32,14 @@ function useSummary() {
       body: t('linkedDevices.pausedBody'),
     };
   }
+  if (isOffline) {
+    return {
+      icon: 'wifi-off',
+      tone: 'warning',
+      title: t('linkedDevices.offlineTitle'),
+      body: t('linkedDevices.offlineBody'),
+    };
+  }
   return {
     icon: 'shield-check',
     tone: 'primary',
@@ -43,7 +53,7 @@ function useSummary() {
   };
 }
 
-/** Says at a glance whether texts are being shared. */
+/** The sharer's status card: stopped, paused, offline or sharing. */
 export default function SharingSummary() {
   const { icon, tone, title, body } = useSummary();
   const { background, foreground } = getToneColors(useTheme(), tone);

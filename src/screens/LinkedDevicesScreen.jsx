@@ -8,6 +8,7 @@ import EmptyState from '../components/EmptyState';
 import IconTile from '../components/IconTile';
 import LinkedDeviceCard from '../components/LinkedDeviceCard';
 import ListRow from '../components/ListRow';
+import PendingUnlinkNotice from '../components/PendingUnlinkNotice';
 import Screen from '../components/Screen';
 import ScreenHeader from '../components/ScreenHeader';
 import SectionTitle from '../components/SectionTitle';
@@ -59,6 +60,7 @@ export default function LinkedDevicesScreen({ navigation }) {
   if (devices.length === 0) {
     return (
       <Screen isScrollable header={header}>
+        <PendingUnlinkNotice />
         <EmptyState
           icon="cellphone-link"
           title={t('linkedDevices.emptyTitle')}
@@ -92,6 +94,7 @@ export default function LinkedDevicesScreen({ navigation }) {
         />
       }>
       <SharingSummary />
+      <PendingUnlinkNotice />
       <SharerNotices />
       <TonalCard>
         <SwitchRow

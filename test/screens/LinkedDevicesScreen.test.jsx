@@ -64,14 +64,23 @@ test('keeps the link when the confirmation is dismissed', async () => {
   expect(sharer.store.getState().devices).toHaveLength(1);
 });
 
-test('shows a banner while offline', async () => {
+test('says that texts wait while offline', async () => {
   const { view, sharerDevice } = await renderDevices();
 
   sharerDevice.fakes.network.setOnline(false);
 
-  expect(
-    await view.findByText(/^No network. New texts wait/),
-  ).toBeOnTheScreen();
+  expect(await view.findByText(/^New texts wait here/)).toBeOnTheScreen();
+  expect(view.queryByText('Sharing with 1 device')).toBeNull();
+});
+
+test('warns that the last device keeps its texts when it is unlinked offline', async () => {
+  const { view, sharerDevice, sharer, channelId } = await renderDevices();
+  sharerDevice.fakes.network.setOnline(false);
+
+  await sharer.unlinkDevice(channelId);
+
+  await view.findByText('No linked devices');
+  expect(await view.findByText(/keeps its old texts/)).toBeOnTheScreen();
 });
 
 test('requests a revoked permission again on Fix', async () => {

@@ -136,6 +136,14 @@ describe('on the status screen', () => {
     expect(screen.queryByText('All set')).not.toBeOnTheScreen();
   });
 
+  test('says that sharing has stopped without the SMS permission', async () => {
+    await revokePermission(await renderSimPhone(), 'receiveSms');
+
+    expect(
+      await screen.findByText("Texts aren't being shared"),
+    ).toBeOnTheScreen();
+  });
+
   test('disables the test while this device is offline', async () => {
     const { receiverDevice } = await renderSimPhone();
 
