@@ -5,7 +5,7 @@ import useMarkRead from '../hooks/useMarkRead';
 import useReceiver from '../hooks/useReceiver';
 import useRegionCode from '../hooks/useRegionCode';
 import { isReplyableAddress } from '../utils/address';
-import { getConversationSlot } from '../utils/simSlots';
+import { getConversationSlot } from '../utils/sims';
 import Composer from './Composer';
 import ListActivity from './ListActivity';
 import MessageList from './MessageList';

@@ -1,4 +1,4 @@
-import { findSimInSlot } from '../utils/simSlots';
+import { findSimInSlot } from '../utils/sims';
 import useReceiverState from './useReceiverState';
 
 /** Returns the country code of the SIM in `simSlot`, or else of the first SIM. */

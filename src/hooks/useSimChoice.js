@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { findSimInSlot } from '../utils/simSlots';
+import { findSimInSlot } from '../utils/sims';
 import useReceiverState from './useReceiverState';
 
 /**

@@ -6,11 +6,15 @@ import {
 } from 'libphonenumber-js/mobile';
 import { convertDigitsToAscii, removeBidiMarks } from './digits';
 
-const URI_SCHEME = /^\s*(?:tel|sms):(?=[\s/(]*[+\d])/i;
-const SEPARATORS = /[\s()[\]./\-\u2010-\u2015\u2212（）．－]/g;
+const URI_SCHEME = /^\s*(?:tel|sms|smsto):(?=[\s/(]*[+\d])/i;
+/** Urdu and Arabic keyboards offer U+06D4 and U+0640 in place of a hyphen. */
+const SEPARATORS = /[\s()[\]./·\-\u2010-\u2015\u2212\u06d4\u0640（）．／－。]/g;
+/** Copied along with a number from a sentence, a list or a spreadsheet cell. */
+const SURROUNDING_PUNCTUATION = /^["'“‘«<]|["'”’»>]?[,;،，；]?$/g;
 const LETTER = /[^\d+*#,;]/;
 
 const NUMBER = /^\+?\d+$/;
+const DOUBLED_EXIT_CODE = /^\+(?:00|\+)/;
 const TYPED_NUMBER = /^\+?\d{3,15}$/;
 const SHORT_CODE = /^\d{1,6}$/;
 /** A calling code of up to 3 digits and the 20 digits of an SMS address field. */
@@ -62,8 +66,8 @@ export function isLetteredAddress(address) {
 
 /** Returns 3 to 15 ASCII digits with an optional leading plus sign, or null. */
 export function parseTypedNumber(text) {
-  const number = replaceExitCode(removeNumberFormatting(text));
-  return TYPED_NUMBER.test(number) ? number : null;
+  const number = cleanTypedNumber(text);
+  return TYPED_NUMBER.test(number) ? removeTrunkPrefix(number) : null;
 }
 
 /**
@@ -71,9 +75,9 @@ export function parseTypedNumber(text) {
  * internationally elsewhere. Any other `address` is returned unchanged.
  */
 export function formatAddress(address, regionCode) {
-  const number = parseTypedNumber(address);
+  const number = cleanTypedNumber(address);
   if (
-    number === null ||
+    !TYPED_NUMBER.test(number) ||
     SHORT_CODE.test(number) ||
     (regionCode === 'CN' && CHINESE_SERVICE_NUMBER.test(number))
   ) {
@@ -99,6 +103,14 @@ export function removeNumberFormatting(text) {
     .replace(SEPARATORS, '');
 }
 
+function cleanTypedNumber(text) {
+  return replaceExitCode(
+    removeNumberFormatting(text)
+      .replace(SURROUNDING_PUNCTUATION, '')
+      .replace(DOUBLED_EXIT_CODE, '+'),
+  );
+}
+
 /** Replaces a leading 00 with a plus sign, but not a longer exit code like 0011. */
 function replaceExitCode(number) {
   const internationalNumber = `+${number.slice(2)}`;
@@ -106,6 +118,16 @@ function replaceExitCode(number) {
     isPossiblePhoneNumber(rewriteMobilePrefix(internationalNumber))
     ? internationalNumber
     : number;
+}
+
+/** Removes the 0 of "+44 (0)20", which is not dialled. Italy's 0 is part of the number. */
+function removeTrunkPrefix(number) {
+  const phoneNumber = parsePhoneNumberFromString(number);
+  const hasTrunkPrefix =
+    phoneNumber !== undefined &&
+    number ===
+      `+${phoneNumber.countryCallingCode}0${phoneNumber.nationalNumber}`;
+  return hasTrunkPrefix ? phoneNumber.number : number;
 }
 
 function normalizeNumber(number, regionCode) {

@@ -9,7 +9,7 @@ export function isConversationUnread({ unreadCount, isMarkedUnread }) {
   return unreadCount > 0 || isMarkedUnread;
 }
 
-/** Returns the code in the last message while it is likely to work, or null. */
+/** Returns the last message's code until it is `FRESH_CODE_AGE_MS` old, or null. */
 export function getFreshCode({ lastMessage, lastMessageAt }, nowMs) {
   const isFresh = nowMs - lastMessageAt < FRESH_CODE_AGE_MS;
   return isFresh ? (lastMessage?.detectedCode ?? null) : null;

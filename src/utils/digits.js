@@ -1,5 +1,8 @@
-/** Arabic-Indic, Persian, Devanagari, Bengali, Gurmukhi, Gujarati and full-width. */
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xff10];
+/** Arabic-Indic, Persian, the nine Indic scripts from Devanagari to Malayalam, Thai and full-width. */
+const ZERO_CODE_POINTS = [
+  0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66,
+  0xe50, 0xff10,
+];
 
 const ASCII_DIGIT_BY_DIGIT = new Map(
   ZERO_CODE_POINTS.flatMap(zeroCodePoint =>

@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from './durations';
 
-// Users travel. Hermes keeps `Date` in the time zone that the process started
-// in, so local time is taken from `Intl`, whose new formatters see a change.
+// Hermes keeps `Date` in the time zone that the process started in, so local
+// time is taken from `Intl`, whose new formatters use the current zone.
 
 const ZONE_CHECK_INTERVAL_MS = 10 * SECOND_MS;
 

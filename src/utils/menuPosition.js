@@ -2,8 +2,8 @@ const MENU_WIDTH = 264;
 const WINDOW_MARGIN = 8;
 
 /**
- * Returns the style that places a menu at the trailing edge of `anchor`, on the
- * side with more room, and inside the window.
+ * Returns the style that positions a menu at the trailing edge of `anchor`, on the
+ * side with more space, and inside the window.
  *
  * @param {{ top: number, bottom: number, left: number, right: number }} anchor
  * @param {{ width: number, height: number }} windowSize

@@ -3,10 +3,10 @@ import {
   normalizeAddress,
   parseTypedNumber,
 } from './address';
-import { matchesRecipient } from './searchText';
+import { matchesRecipient } from './recipientMatching';
 
 /**
- * Someone to write to. A `Conversation` has the same properties.
+ * The addressee of a new message. A `Conversation` has the same properties.
  *
  * @typedef {object} Recipient
  * @property {string} id The id that the conversation has or would have.

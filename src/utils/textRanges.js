@@ -9,7 +9,7 @@ const EXCERPT_CONTEXT_LENGTH = 24;
 const LEADING_LOW_SURROGATE = /^[\uDC00-\uDFFF]/;
 
 /**
- * Cuts `text` into consecutive parts. `range` is null for a part between ranges.
+ * Splits `text` into consecutive parts. `range` is null for a part between ranges.
  *
  * @template {TextRange} Range
  * @param {string} text

@@ -1,5 +1,5 @@
 /**
- * Where a thread's list is, in dp.
+ * The scroll state of a thread's list. Lengths are in dp.
  *
  * @typedef {object} ThreadPosition
  * @property {number} offset

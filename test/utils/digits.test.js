@@ -5,6 +5,8 @@ test.each([
   ['Persian', '۰۱۲۳۴۵۶۷۸۹'],
   ['Devanagari', '०१२३४५६७८९'],
   ['Bengali', '০১২৩৪৫৬৭৮৯'],
+  ['Tamil', '௦௧௨௩௪௫௬௭௮௯'],
+  ['Thai', '๐๑๒๓๔๕๖๗๘๙'],
   ['full-width', '０１２３４５６７８９'],
 ])('converts %s digits to ASCII', (_, digits) => {
   expect(convertDigitsToAscii(`رمز ${digits}`)).toBe('رمز 0123456789');

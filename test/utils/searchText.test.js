@@ -1,9 +1,5 @@
 import * as fc from 'fast-check';
-import {
-  findMatchRanges,
-  foldSearchText,
-  matchesRecipient,
-} from '../../src/utils/searchText';
+import { findMatchRanges, foldSearchText } from '../../src/utils/searchText';
 
 function findMatchedTexts(text, query) {
   return findMatchRanges(text, query).map(({ start, end }) =>
@@ -21,6 +17,7 @@ describe('foldSearchText', () => {
     ['alef variants', 'أحمد إلى آخر', 'احمد الي اخر'],
     ['Urdu yeh and kaf', 'کریم', 'كريم'],
     ['the Devanagari nukta', 'फ़ोन', 'फोन'],
+    ['typographic quotes and dashes', '“it’s” 2–4', `"it's" 2-4`],
     ['bidi marks', 'a\u200fb', 'ab'],
   ])('ignores %s', (_, text, equivalentText) => {
     expect(foldSearchText(text)).toBe(foldSearchText(equivalentText));
@@ -53,6 +50,29 @@ describe('findMatchRanges', () => {
     expect(findMatchedTexts('oﬀ', 'f')).toEqual(['ﬀ']);
   });
 
+  test.each([
+    ['your  code', 'your\ncode'],
+    ['482913', '482-913'],
+    ['482 913', '482913'],
+    ['1500', '1,500'],
+    ['1,500', '١٥٠٠'],
+    ['(415) 555-0173', '4155550173'],
+  ])('finds %j in %j', (query, text) => {
+    expect(findMatchedTexts(text, query)).toEqual([text]);
+  });
+
+  test('does not join the numbers of a list', () => {
+    expect(findMatchRanges('15, 20', '1520')).toEqual([]);
+  });
+
+  test.each([...'\\^$.*+?()[]{}|', '\\s'])('reads %s as text', query => {
+    expect(findMatchedTexts(`a ${query} b`, query)).toEqual([query]);
+  });
+
+  test('accepts a query of 100,000 digits', () => {
+    expect(findMatchRanges('12', '1'.repeat(100_000))).toEqual([]);
+  });
+
   test('returns no range for a blank query', () => {
     expect(findMatchRanges('a b', ' ')).toEqual([]);
   });
@@ -78,39 +98,6 @@ describe('findMatchRanges', () => {
         );
       }),
       { seed: 1, numRuns: 300 },
-    );
-  });
-});
-
-describe('matchesRecipient', () => {
-  describe.each(['+923005550142', '0300-5550142'])('address %s', address => {
-    const recipient = { name: 'José Khan', address };
-
-    test.each([
-      'jose',
-      'KHAN ',
-      '0300 555',
-      '+92 300 555',
-      '0092300',
-      '92 300 555',
-      '555 0142',
-      '0142',
-      '۰۳۰۰',
-    ])('matches %j', query => {
-      expect(matchesRecipient(recipient, query)).toBe(true);
-    });
-
-    test.each(['maria', '0301', '0550', '+92 301', '7300'])(
-      'does not match %j',
-      query => {
-        expect(matchesRecipient(recipient, query)).toBe(false);
-      },
-    );
-  });
-
-  test('matches a sender id that has no name', () => {
-    expect(matchesRecipient({ name: null, address: 'AX-NLKOSH' }, 'kosh')).toBe(
-      true,
     );
   });
 });

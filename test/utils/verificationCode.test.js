@@ -22,6 +22,34 @@ test.each([
   expect(listFailures(readCases(fixtureName))).toEqual([]);
 });
 
+test.each([
+  ['upper case', body => body.toUpperCase()],
+  ['carriage returns', body => body.replaceAll('\n', '\r')],
+  ['doubled no-break spaces', body => body.replaceAll(' ', '\u00a0\u00a0')],
+  ['":-" for a colon', body => body.replaceAll(': ', ':- ')],
+  ['surrounding emoji', body => `🔐 ${body} ✅`],
+  ['keycap digits', body => body.replace(/\d/g, '$&\ufe0f\u20e3')],
+  ['"@" as padding', body => `${body}@`],
+  ['NUL as padding', body => `${body}\0`],
+])('returns the same codes with %s', (_, rewriteBody) => {
+  const cases = readCases('verification_codes_edge_cases').map(codeCase => ({
+    ...codeCase,
+    body: rewriteBody(codeCase.body),
+  }));
+
+  expect(listFailures(cases)).toEqual([]);
+});
+
+test.each([
+  'OTP to send 5000 is\n482913',
+  'Solicitud 2204817: firme con el código\n482 913',
+  'Tu c?digo de verificaci?n es 482913',
+  'Security code for card 6612: `482913`. Use it now.',
+  '482913 is your code\n55512',
+])('finds 482913 in %j', body => {
+  expect(detectVerificationCode(body)).toBe('482913');
+});
+
 test('returns the first of two codes', () => {
   expect(detectVerificationCode('Mobile OTP 4821, email OTP 9035')).toBe(
     '4821',

@@ -1,6 +1,7 @@
 /**
  * Every conversation key, in a fixed number of hash buckets. A key maps to a
- * lower bound on the `createdAt` of its messages, which directs the purge.
+ * lower bound on the `createdAt` of its messages, so that the purge reads only
+ * the conversations that can have expired ones.
  */
 import { splitIntoChunks } from '../../utils/chunks';
 import { CONVERSATION_PREFIX, getCatalogRow } from './rowKeys';

@@ -150,7 +150,7 @@ export async function saveRecord(transaction, conversationKey, record) {
   }
 }
 
-/** Also refreshes the derived fields. Ignores an absent conversation. */
+/** Applies `changes` and refreshes the derived fields. Ignores an absent conversation. */
 export async function updateRecord(transaction, conversationKey, changes = {}) {
   const record = await loadRecord(transaction, conversationKey);
   if (record?.conversation) {

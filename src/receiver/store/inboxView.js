@@ -71,7 +71,7 @@ export function createInboxView(context) {
     }
   }
 
-  /** Keeps an equal record's identity, which makes later comparisons cheap. */
+  /** Keeps the cached object when `record` equals it, so that `isSameJson` returns early. */
   function cacheRecord(conversationKey, record) {
     const cachedRecord = recordsByKey.get(conversationKey);
     if (!record) {

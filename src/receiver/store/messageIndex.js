@@ -149,7 +149,7 @@ async function promoteNewestEntry(transaction, indexRow, tree) {
 }
 
 /**
- * Afterwards, the last root item is the newest entry.
+ * Adds and removes entries. Afterwards, the last root item is the newest entry.
  *
  * @param {{ added?: IndexItem[], removed?: IndexItem[] }} changes
  *   An added entry replaces one at the same position.

@@ -93,7 +93,7 @@ export function createMessageOperations(getConversationKey) {
         min: position,
         max: position,
       });
-    // On iOS, a kill can store a long message's move without the index's.
+    // On iOS, a kill can store a long row's new `createdAt` and not its new entry.
     const entry =
       (await findEntryAt(row)) ??
       (row.previousPosition && (await findEntryAt(row.previousPosition)));

@@ -106,7 +106,8 @@ async function removeRowsInBatches({ database, throwIfClosed }, prefix) {
       }
       return summary?.isClearPending;
     });
-    if (!isPending || batch.length < CLEAR_BATCH_SIZE) {
+    const isLastBatch = batch.length < CLEAR_BATCH_SIZE;
+    if (!isPending || isLastBatch) {
       return;
     }
     throwIfClosed();

@@ -1,5 +1,28 @@
 import { foldSearchText } from '../searchText';
 
+const LINE_BREAK = /[\n\r\u2028\u2029]/;
+
+/** A pattern and its replacement for each way of writing the same text, applied in order. */
+const SPELLING_REWRITES = Object.values({
+  // GSM-7 has no "ó", so gateways send "c?digo de verificaci?n".
+  lostAccent: [/\b(c)\?(?=digo)|(i)\?(?=n\b)/g, '$1$2o'],
+  // The word lists read "_" as a filler, and the pointing hand as a copula.
+  emoji: [/(?!👉)[\ud83c-\ud83e][\udc00-\udfff]|[\u2600-\u27bf]/g, '_'],
+  // A gateway can decode the padding bits of GSM-7 as "@".
+  padding: [/@$/, ''],
+  whiteSpace: [
+    /[\s\0]{2,}|[^\S ]|\0/g,
+    space => (LINE_BREAK.test(space) ? '\n' : ' '),
+  ],
+  appHashMarker: [/[<[]#[>\]]/, ''],
+  colon: [/:(?:-\s?|\n)/g, ': '],
+  spacedHyphen: [/\b(\d{3}) - (\d{3})\b/g, '$1-$2'],
+  emphasizedNumber: [
+    /(^|[^\d*])(\*\*?)(\d{4,8}|\d{3}[ -]\d{3})\2(?![\d*#])/g,
+    '$1 $3 ',
+  ],
+});
+
 /** Replaces a number that is not a code. It is too short to be a candidate. */
 const PLACEHOLDER_NUMBER = ' 0 ';
 
@@ -14,9 +37,6 @@ const NON_CODE_PATTERNS = Object.values({
   timeOfDay: /\b\d\d?:\d\d(?::\d\d)?\b/g,
 });
 
-const APP_HASH_MARKER = /[<[]#[>\]]/;
-const EMPHASIZED_NUMBER =
-  /(^|[^\d*])(\*\*?)(\d{4,8}|\d{3}[ -]\d{3})\2(?![\d*#])/g;
 const DIGIT_GROUPS = /\b\d+(?:[ -]\d+){1,15}/g;
 const GROUPED_CODE =
   /^(?:\d{3}[ -]\d{3}|\d{4}[ -]\d{4}|\d\d(?:[ -]\d\d){1,3}|\d(?:[ -]\d){3,7})$/;
@@ -29,14 +49,12 @@ const SPACED_PHONE_NUMBER =
  * numbers whose shape alone shows that they are not codes.
  */
 export function normalizeBody(body) {
-  const text = foldSearchText(body.replace(/，/g, ', '))
-    .replace(/[\u2010-\u2015\u2212]/g, '-')
-    .replace(/\u066b/g, '.')
-    .replace(/\s+/g, space => (space.includes('\n') ? '\n' : ' '))
-    .replace(APP_HASH_MARKER, '')
-    .replace(/:\n/g, ': ')
-    .replace(/\b(\d{3}) - (\d{3})\b/g, '$1-$2')
-    .replace(EMPHASIZED_NUMBER, '$1 $3 ');
+  // Folding would turn a full-width comma between digits into a decimal comma.
+  const foldedBody = foldSearchText(body.replace(/，/g, ', '));
+  const text = SPELLING_REWRITES.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    foldedBody,
+  );
   return NON_CODE_PATTERNS.reduce(
     (result, pattern) => result.replace(pattern, PLACEHOLDER_NUMBER),
     text,

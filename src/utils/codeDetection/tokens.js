@@ -13,6 +13,7 @@ import { matchPhrases, splitWords } from './lexicon';
 
 const CODE_NAME_TAGS = ['code', 'leadingCode', 'pin'];
 const isCodeNameTag = tag => CODE_NAME_TAGS.includes(tag);
+const SIX_DIGITS = /^\d{3}-?\d{3}$/;
 
 /** @returns {Token[]} */
 export function tokenizeText(text) {
@@ -22,7 +23,7 @@ export function tokenizeText(text) {
       tagCodeName(tokens, index);
     }
   });
-  return tokens;
+  return tokens.filter((_, index) => !isLineBreakBeforeCode(tokens, index));
 }
 
 /** Returns true when `token` exists and has `tag`. */
@@ -56,6 +57,15 @@ function findWordStarts(text, words) {
     end = start + word.length;
     return start;
   });
+}
+
+/** "Your code is", then six digits on the next line, is one sentence. */
+function isLineBreakBeforeCode(tokens, index) {
+  return (
+    tokens[index].text === '\n' &&
+    hasAnyTag(tokens[index - 1], ['copula', 'keyword']) &&
+    SIX_DIGITS.test(tokens[index + 1]?.text ?? '')
+  );
 }
 
 /** Tags the word for "code" at `index`, and its qualifier, with their kind. */

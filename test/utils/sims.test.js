@@ -1,4 +1,4 @@
-import { getConversationSlot } from '../../src/utils/simSlots';
+import { getConversationSlot } from '../../src/utils/sims';
 
 const REPLIES = [
   { direction: 'out', simSlot: 1 },
