@@ -24,15 +24,13 @@ export function createMessagePresenter({ runtime, receiver }) {
     const conversationIds = new Set(
       sortedMessages.map(message => message.conversationId),
     );
-    const groups = await Promise.all(
-      [...conversationIds].map(async id => ({
-        conversationKey: messageStore.getConversationKey(id),
-        conversation: await messageStore.loadConversation(id),
-        messages: sortedMessages.filter(
-          message => message.conversationId === id,
-        ),
-      })),
-    );
+    // Even a partly loaded Inbox has every conversation that has just changed.
+    const { conversations } = messageStore.inbox.getState();
+    const groups = [...conversationIds].map(id => ({
+      conversationKey: messageStore.getConversationKey(id),
+      conversation: conversations.find(conversation => conversation.id === id),
+      messages: sortedMessages.filter(message => message.conversationId === id),
+    }));
     return groups.filter(
       ({ conversation, conversationKey }) =>
         conversation?.unreadCount > 0 &&
