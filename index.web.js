@@ -1,8 +1,8 @@
 import { registerRootComponent } from 'expo';
 import App from './src/App';
+import { watchAppUpdates } from './src/platform/appUpdates.web';
 import { persistStorageOnceLinked } from './src/platform/persistentStorage.web';
 import { createPlatformServices } from './src/platform/services.web';
-import { registerServiceWorker } from './src/platform/workerRegistration.web';
 import { createRuntime } from './src/runtime/runtime';
 
 const runtime = createRuntime(createPlatformServices());
@@ -14,4 +14,4 @@ function Root() {
 }
 
 registerRootComponent(Root);
-registerServiceWorker(runtime);
+watchAppUpdates(runtime);

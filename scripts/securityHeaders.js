@@ -37,6 +37,8 @@ function buildHeadersFile(policy) {
   Referrer-Policy: strict-origin
   Strict-Transport-Security: max-age=31536000
   X-Content-Type-Options: nosniff
+/
+  Cache-Control: no-cache
 /index.html
   Cache-Control: no-cache
 /service-worker.js

@@ -1,5 +1,5 @@
 import { createPlatformServices } from '../../src/platform/services';
-import { registerServiceWorker } from '../../src/platform/workerRegistration.web';
+import { watchAppUpdates } from '../../src/platform/appUpdates.web';
 import { createRuntime } from '../../src/runtime/runtime';
 import { createFakeServices } from '../fakes/fakeServices';
 import { SAMPLE_CONTACTS } from '../sampleData';
@@ -92,7 +92,7 @@ export function createBrowserRuntime(device) {
   if (isFramed) {
     connectToDevPage(window.devDevice);
   } else if (device.platform === 'web') {
-    registerServiceWorker(runtime);
+    watchAppUpdates(runtime);
   }
   return runtime;
 }

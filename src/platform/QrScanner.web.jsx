@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { throwLoadError } from '../runtime/loadError';
 import { closeCamera, openCamera } from './camera.web';
 
 const SCAN_INTERVAL_MS = 150;
@@ -21,7 +22,7 @@ function captureFrame(video, canvas) {
 
 /** Plays the camera in `video` and decodes its frames until `signal` aborts. */
 async function scanFrames(video, signal, onScan) {
-  const { default: decodeQrCode } = await import('jsqr');
+  const { default: decodeQrCode } = await import('jsqr').catch(throwLoadError);
   const canvas = document.createElement('canvas');
   const stream = await openCamera();
   try {
@@ -47,18 +48,20 @@ async function scanFrames(video, signal, onScan) {
 }
 
 /** @param {import('../types/ServiceTypes').QrScannerProps} props */
-export default function QrScanner({ onScan, onError }) {
+export default function QrScanner({ onScan, onError, onLoadError }) {
   const videoRef = useRef(null);
   const handleScan = useEffectEvent(text => onScan(text));
-  const handleError = useEffectEvent(() => onError());
+  const handleError = useEffectEvent(error =>
+    error.reason === 'load_failed' ? onLoadError() : onError(),
+  );
 
   useEffect(() => {
     const controller = new AbortController();
     scanFrames(videoRef.current, controller.signal, text =>
       handleScan(text),
-    ).catch(() => {
+    ).catch(error => {
       if (!controller.signal.aborted) {
-        handleError();
+        handleError(error);
       }
     });
     return () => controller.abort();

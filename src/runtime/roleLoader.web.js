@@ -1,5 +1,4 @@
 import { RECEIVER_LINK_KEY } from '../storage/keyNames';
-import { AppError } from '../utils/AppError';
 
 let roleChunk = null;
 
@@ -17,14 +16,10 @@ export async function canDeferRoles({ database, services }) {
   );
 }
 
-/** @throws {AppError} `load_failed`. The next call requests the chunk again. */
+/** After a failure, the next call requests the chunk again. */
 export async function loadRoles() {
-  try {
-    roleChunk = await import('../roleChunk.web');
-    return roleChunk;
-  } catch (cause) {
-    throw new AppError('load_failed', 'the role chunk did not load', { cause });
-  }
+  roleChunk = await import('../roleChunk.web');
+  return roleChunk;
 }
 
 /** Returns null until `loadRoles` has resolved. */

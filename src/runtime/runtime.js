@@ -7,10 +7,11 @@ import { openCore } from './core';
 import { eraseDevice } from './eraseDevice';
 import { startForegroundServiceSync } from './foregroundServiceSync';
 import { createLanguageSetter } from './language';
+import { throwLoadError } from './loadError';
 import { canDeferRoles, loadRoles } from './roleLoader';
 import { DEFAULT_SETTINGS, saveSettings } from './settings';
 
-/** Start-up failures that another try can't fix. */
+/** Start-up failures that a retry can't fix. */
 const FINAL_ERROR_REASONS = ['key_missing', 'unsupported_format'];
 
 /** Start-up failures with a status of their own. Any other is `storage_failed`. */
@@ -61,7 +62,7 @@ export function createRuntime(services) {
     return { ...NO_ROLE, ...(await startRole(role, runtime, roleCore)) };
   }
 
-  /** Shows the first screen, and resolves when `loadReceiver` has the role's code. */
+  /** Shows the first screen, and resolves once `loadReceiver` has loaded the chunks. */
   async function deferStart() {
     await applySavedSettings();
     await new Promise(resume => {
@@ -69,13 +70,6 @@ export function createRuntime(services) {
       deferredStart = { task, resume };
       store.setState({ status: 'role_deferred' });
     });
-  }
-
-  /** The roles and Firebase download in parallel. */
-  function loadRolesAndSignIn() {
-    const roles = loadRoles();
-    core.connection.startSignIn();
-    return roles;
   }
 
   async function loadState(scope) {
@@ -86,8 +80,11 @@ export function createRuntime(services) {
     if (await canDeferRoles(core)) {
       await deferStart();
     }
+    // Stored messages need only the roles, so Firebase is requested second.
+    const roles = loadRoles().catch(throwLoadError);
+    core.connection.startSignIn();
     const [{ startUnlinkOutbox }] = await Promise.all([
-      loadRolesAndSignIn(),
+      roles,
       applySavedSettings(),
     ]);
     core.unlinkOutbox = await startUnlinkOutbox(core, hasPendingUnlinks =>
@@ -136,7 +133,9 @@ export function createRuntime(services) {
     preloadReceiver: () => deferredStart.task.requestRun(),
     async loadReceiver() {
       if (store.getState().status === 'role_deferred') {
-        await loadRolesAndSignIn();
+        await Promise.all([loadRoles(), services.loadRelayClient()]).catch(
+          throwLoadError,
+        );
         deferredStart.resume();
         await startTask.waitUntilIdle();
       }

@@ -69,6 +69,7 @@ export default function LinkScanScreen({ navigation }) {
           <QrScanner
             onScan={handleScan}
             onError={() => fallBackToPaste('unavailable')}
+            onLoadError={() => fallBackToPaste('load_failed')}
           />
         )}
       </Viewfinder>

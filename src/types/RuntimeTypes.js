@@ -27,7 +27,7 @@
 /**
  * @typedef {object} RuntimeState
  * @property {'loading' | 'role_deferred' | 'ready' | 'load_failed' | 'storage_failed' | 'key_missing' | 'unsupported_format'} status
- *   In `role_deferred`, a new browser shows Link Paste before the role's code has loaded.
+ *   In `role_deferred`, a new browser shows Link Paste before the role and Firebase chunks have loaded.
  *   `load_failed` and `storage_failed` are retried with backoff.
  * @property {Settings} settings
  * @property {boolean} isOffline There is no network, or sign-in is failing.

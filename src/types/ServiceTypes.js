@@ -133,6 +133,7 @@
  * @typedef {object} QrScannerProps
  * @property {(text: string) => void} onScan Called for every decoded frame.
  * @property {() => void} onError The camera could not start.
+ * @property {() => void} onLoadError A browser could not download the decoder.
  */
 
 export {};

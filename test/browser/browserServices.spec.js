@@ -1,6 +1,7 @@
 const { receiveSms, runCommand } = require('./support/devices');
 const { expect, test } = require('./support/fixtures');
 
+const USER_LOOKUP_URL = /accounts:lookup/;
 const MAC_CHROME_USER_AGENT =
   'Mozilla/5.0 (Macintosh; Intel Mac OS X 10_15_7) AppleWebKit/537.36 (KHTML, like Gecko) Chrome/140.0.0.0 Safari/537.36';
 
@@ -80,6 +81,26 @@ test('stores no readable body, address or name in IndexedDB', async ({
   expect(JSON.stringify(dump)).not.toMatch(
     /Landed safely|2025550119|Amina Khan/,
   );
+});
+
+test('keeps the link when Auth answers with a server error at start', async ({
+  linkedPair: { sharerPage, receiverPage },
+}) => {
+  await receiverPage.context().route(USER_LOOKUP_URL, route =>
+    route.fulfill({
+      status: 503,
+      json: { error: { message: 'UNAVAILABLE' } },
+    }),
+  );
+  const lookupResponse = receiverPage.waitForResponse(
+    response => response.status() === 503,
+  );
+
+  await receiverPage.reload();
+  await lookupResponse;
+  await receiveSms(sharerPage, { address: 'NorthBank', body: 'Hello' });
+
+  await expect(receiverPage.getByText('Hello')).toBeVisible();
 });
 
 test("links by scanning the sharer's QR code with a webcam", async ({

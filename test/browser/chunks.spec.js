@@ -3,6 +3,8 @@ const { getDeviceUrl, receiveSms, runCommand } = require('./support/devices');
 const { expect, test } = require('./support/fixtures');
 
 const ROLE_CHUNK_URL = '**/roleChunk-*.js';
+const FIREBASE_CHUNK_URL = '**/loadRelayClient-*.js';
+const QR_CHUNK_URL = '**/jsQR-*.js';
 const SPANISH_CHUNK_URL = '**/es-*.js';
 const LOAD_ERROR_TITLE = "Couldn't finish loading";
 
@@ -58,15 +60,57 @@ test('redeems a code that was submitted before the role chunk arrived', async ({
   await expect(page).toHaveURL(/\/link\/check$/);
 });
 
-test('reports a failed role chunk when a code is submitted', async ({
+for (const chunkUrl of [ROLE_CHUNK_URL, FIREBASE_CHUNK_URL]) {
+  test(`reports a failed ${chunkUrl} when a code is submitted`, async ({
+    page,
+  }) => {
+    await blockRequests(page, chunkUrl);
+    await page.goto(getDeviceUrl('receiver'));
+
+    await submitCode(page, 'ABCD');
+
+    await expect(page.getByText(LOAD_ERROR_TITLE)).toBeVisible();
+  });
+}
+
+test('reports a failed QR chunk when the scanner is opened', async ({
   page,
 }) => {
-  await blockRequests(page, ROLE_CHUNK_URL);
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = async () => new MediaStream();
+  });
+  await blockRequests(page, QR_CHUNK_URL);
   await page.goto(getDeviceUrl('receiver'));
 
-  await submitCode(page, 'ABCD');
+  await page.getByRole('button', { name: 'Scan with the camera' }).click();
 
   await expect(page.getByText(LOAD_ERROR_TITLE)).toBeVisible();
+});
+
+test.describe('after a new deployment', () => {
+  const NEW_PAGE = {
+    contentType: 'text/html',
+    body: '<title>New version</title><script src="/_expo/new.js"></script>',
+  };
+  const MISSING_CHUNK_RESPONSES = {
+    'status 404': { status: 404 },
+    'index.html': NEW_PAGE,
+  };
+
+  for (const [name, response] of Object.entries(MISSING_CHUNK_RESPONSES)) {
+    test(`reloads when the host answers a chunk with ${name}`, async ({
+      page,
+    }) => {
+      await page.route(FIREBASE_CHUNK_URL, async chunkRoute => {
+        await page.route(page.url(), route => route.fulfill(NEW_PAGE));
+        await chunkRoute.fulfill(response);
+      });
+
+      await page.goto(getDeviceUrl('receiver'), { waitUntil: 'commit' });
+
+      await expect(page).toHaveTitle('New version');
+    });
+  }
 });
 
 test('keeps the typed code while a failed role chunk is retried', async ({
