@@ -30,7 +30,6 @@ const WEB_PORT = Number(process.env.WEB_PORT ?? 8081);
 
 module.exports = {
   CLIENT_CONFIG,
-  CONFIG_FILE,
   EMULATOR_OPTIONS,
   EMULATOR_PORTS,
   PROJECT_ID,

@@ -1,6 +1,7 @@
 const { spawnSync } = require('node:child_process');
-const { EMULATOR_OPTIONS } = require('../emulatorConfig');
+const { EMULATOR_OPTIONS, EMULATOR_PORTS } = require('../emulatorConfig');
 const { ROOT_DIRECTORY, TOOL_ENVIRONMENT } = require('./environment');
+const { exitIfPortInUse } = require('./ports');
 
 /** Runs `command` in the project root. If it fails, this process exits with its status. */
 function runCommand(command, environment) {
@@ -15,7 +16,9 @@ function runCommand(command, environment) {
   }
 }
 
-function runWithEmulators(command) {
+/** Starts the emulators, runs `command` like `runCommand`, and stops them. */
+async function runWithEmulators(command) {
+  await exitIfPortInUse(Object.values(EMULATOR_PORTS));
   const script = `node dev/scripts/warmUpFunctions.js && ${command}`;
   runCommand(
     `firebase emulators:exec ${EMULATOR_OPTIONS} --log-verbosity SILENT ${JSON.stringify(script)}`,

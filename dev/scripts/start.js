@@ -2,12 +2,17 @@
 const { createWriteStream } = require('node:fs');
 const { devNull } = require('node:os');
 const { concurrently } = require('concurrently');
-const { EMULATOR_OPTIONS, WEB_PORT } = require('../emulatorConfig');
+const {
+  EMULATOR_OPTIONS,
+  EMULATOR_PORTS,
+  WEB_PORT,
+} = require('../emulatorConfig');
 const {
   copyPublicDirectory,
   ROOT_DIRECTORY,
   TOOL_ENVIRONMENT,
 } = require('./environment');
+const { exitIfPortInUse } = require('./ports');
 const { warmUpFunctions } = require('./warmUpFunctions');
 
 const PAGE_URL = `http://localhost:${WEB_PORT}`;
@@ -66,6 +71,7 @@ async function requestBundle() {
 }
 
 async function startServers() {
+  await exitIfPortInUse([...Object.values(EMULATOR_PORTS), WEB_PORT]);
   console.log('Starting the Firebase emulators and Expo…');
   copyPublicDirectory();
   for (const signal of ['SIGHUP', 'SIGINT', 'SIGTERM']) {

@@ -2,5 +2,6 @@
 const { runWithEmulators } = require('./commands');
 
 const [command, ...args] = process.argv.slice(2);
+const quotedArgs = args.map(arg => JSON.stringify(arg));
 
-runWithEmulators([command, ...args.map(arg => JSON.stringify(arg))].join(' '));
+runWithEmulators([command, ...quotedArgs].join(' '));
