@@ -14,6 +14,7 @@ import {
   listSentBodies,
   relaySms,
   SAMPLE_REPLY,
+  waitForEmptyNativeQueue,
   waitForEnvelopes,
 } from './support';
 
@@ -59,8 +60,8 @@ describe("when an offline sharer's clock jumps between messages", () => {
     network.setOnline(false);
     for (const [index, skewMs] of [0, YEAR_MS, 0, -YEAR_MS, 0].entries()) {
       clock.setSkew(skewMs);
-      fakeSms.receiveSms({ address: ADDRESS, body: `Message ${index}` });
-      await waitUntil(() => fakeSms.listQueuedEvents().length === 0);
+      fakeSms.receiveSms({ address: ADDRESS, body: String(index) });
+      await waitForEmptyNativeQueue(fakeSms);
     }
     network.setOnline(true);
     return waitForMessageCount(receiver, 5);
@@ -69,7 +70,7 @@ describe("when an offline sharer's clock jumps between messages", () => {
   test('their order is kept', async () => {
     const messages = await receiveAcrossJumps();
 
-    expect(messages.map(({ body }) => body.at(-1)).join('')).toBe('01234');
+    expect(messages.map(({ body }) => body)).toEqual(['0', '1', '2', '3', '4']);
   });
 
   test('their times stay near server time', async () => {
@@ -114,27 +115,11 @@ test("keeps the outbox when the sharer's clock is a year ahead", async () => {
   const { fakeSms, receiver, sharerDevice } = await createIdlePair();
   sharerDevice.fakes.network.setOnline(false);
   const id = fakeSms.receiveSms({ address: ADDRESS, body: 'Hello' });
-  await waitUntil(() => fakeSms.listQueuedEvents().length === 0);
+  await waitForEmptyNativeQueue(fakeSms);
   sharerDevice.fakes.clock.setSkew(YEAR_MS);
   await sharerDevice.restartProcess();
 
   sharerDevice.fakes.network.setOnline(true);
 
   expect((await waitForMessage(receiver, { id })).body).toBe('Hello');
-});
-
-test('purges an expired message without a restart', async () => {
-  const pair = await createIdlePair({
-    receiverOptions: { platform: 'android' },
-  });
-  const { id } = await relaySms(pair, 'Hello');
-  const { storage, visibility } = pair.receiverDevice.fakes;
-  const hasMessageRow = () =>
-    Object.keys(storage.dumpRows()).some(key => key.includes(id));
-  visibility.setVisible(false);
-  expect(hasMessageRow()).toBe(true);
-
-  await advanceTime(31 * DAY_MS);
-
-  expect(await waitUntil(() => !hasMessageRow())).toBe(true);
 });

@@ -6,7 +6,6 @@ import {
   listBodies,
   listMessages,
   updateEnvelope,
-  waitForFinalStatus,
   waitForMessage,
   waitUntil,
 } from '../support';
@@ -15,8 +14,8 @@ import {
   createIdlePair,
   getPhoneState,
   listSentBodies,
+  relayReply,
   relaySms,
-  SAMPLE_REPLY,
   waitForEmptyRelay,
   waitForEnvelopes,
   waitForWarning,
@@ -40,13 +39,6 @@ async function captureEnvelope(device, type, sendMessage) {
 const captureSms = pair =>
   captureEnvelope(pair.sharerDevice, 'sms_in', () => relaySms(pair, 'First'));
 
-async function sendAndSettle({ receiver }, body) {
-  await waitForFinalStatus(
-    receiver,
-    (await receiver.sendReply({ ...SAMPLE_REPLY, body })).id,
-  );
-}
-
 describe('an envelope', () => {
   test.each([
     ['a new seq', envelope => ({ ...envelope, seq: UNUSED_SEQ })],
@@ -59,7 +51,7 @@ describe('an envelope', () => {
       envelope => ({ ...envelope, seq: UNUSED_SEQ, type: 'pause' }),
     ],
   ])(
-    'that is given %s is dropped, and the next one arrives',
+    'that is copied with %s has no effect on the messages',
     async (_name, alterEnvelope) => {
       const pair = await createIdlePair();
 
@@ -102,12 +94,12 @@ describe('an envelope', () => {
   test('that is replayed does not send a reply twice', async () => {
     const pair = await createIdlePair();
     const envelope = await captureEnvelope(pair.receiverDevice, 'reply', () =>
-      sendAndSettle(pair, 'First'),
+      relayReply(pair.receiver, 'First'),
     );
 
     await addEnvelope(pair.channelId, envelope);
 
-    await sendAndSettle(pair, 'Second');
+    await relayReply(pair.receiver, 'Second');
     expect(listSentBodies(pair.fakeSms)).toEqual(['First', 'Second']);
   });
 
@@ -120,7 +112,7 @@ describe('an envelope', () => {
     });
 
     await waitForWarning(pair.sharerDevice, { code: 'authentication_failed' });
-    await sendAndSettle(pair, 'Second');
+    await relayReply(pair.receiver, 'Second');
     expect(listSentBodies(pair.fakeSms)).toEqual(['Second']);
   });
 
@@ -166,7 +158,7 @@ describe("the sharer's presence", () => {
   };
 
   test.each(Object.entries(FORGERIES))(
-    'is dropped when %s, and the next one arrives',
+    'still updates after one that was %s',
     async (_name, forgePresence) => {
       const pair = await createIdlePair();
 

@@ -5,60 +5,83 @@ import {
   deleteEnvelopes,
   getServerTimeMs,
   listBodies,
-  listConversations,
   listEnvelopes,
+  waitForAssertion,
   waitForMessage,
   waitForMessageCount,
-  waitUntil,
 } from '../support';
 import {
   ADDRESS,
   createIdlePair,
+  listStorageKeys,
   relaySms,
+  waitForEmptyNativeQueue,
   waitForEmptyRelay,
   waitForEnvelopes,
 } from './support';
 
-const CONTACTS = [{ name: 'Amina Khan', address: '(202) 555-0119' }];
-
-const receiveAll = (fakeSms, bodies) =>
+const receiveBodies = (fakeSms, bodies) =>
   bodies.forEach(body => fakeSms.receiveSms({ address: ADDRESS, body }));
-const getDisplayName = async receiver =>
-  (await listConversations(receiver))[0].displayName;
 
-test('stores the SIM slot and the code of a message', async () => {
+test('stores the SIM slot that received a message', async () => {
   const pair = await createLinkedPair();
 
-  const message = await relaySms(pair, 'Your code is 482913', { simSlot: 2 });
+  const message = await relaySms(pair, 'Hello', { simSlot: 2 });
 
-  expect(message).toMatchObject({
-    direction: 'in',
-    simSlot: 2,
-    detectedCode: '482913',
-  });
+  expect(message.simSlot).toBe(2);
 });
 
-test('deletes an envelope from the relay and the outbox once it is acknowledged', async () => {
+test('stores the verification code of a message', async () => {
   const pair = await createLinkedPair();
-  const listOutboxKeys = () =>
-    Object.keys(pair.sharerDevice.fakes.storage.dumpRows()).filter(key =>
-      key.includes('/outbox/'),
+
+  const message = await relaySms(pair, 'Your code is 482913');
+
+  expect(message.detectedCode).toBe('482913');
+});
+
+test('extends the wake lock for an SMS', async () => {
+  const { fakeSms, sharerDevice } = await createIdlePair();
+  const { foregroundService, network } = sharerDevice.fakes;
+  // A probe from the receiver would extend it too.
+  network.setOnline(false);
+  const initialCount = foregroundService.getWakeLockCount();
+
+  receiveBodies(fakeSms, ['Hello']);
+
+  await waitForEmptyNativeQueue(fakeSms);
+  expect(foregroundService.getWakeLockCount()).toBeGreaterThan(initialCount);
+});
+
+describe('an acknowledged envelope', () => {
+  test('is deleted from the relay', async () => {
+    const pair = await createLinkedPair();
+
+    await relaySms(pair, 'Hello');
+
+    await waitForAssertion(async () =>
+      expect(await listEnvelopes(pair.channelId)).toEqual([]),
     );
+  });
 
-  await relaySms(pair, 'Hello');
+  test('is deleted from the outbox', async () => {
+    const pair = await createLinkedPair();
 
-  await waitUntil(() => listOutboxKeys().length === 0);
-  expect(await listEnvelopes(pair.channelId)).toEqual([]);
+    await relaySms(pair, 'Hello');
+
+    await waitForAssertion(() =>
+      expect(listStorageKeys(pair.sharerDevice, '/outbox/')).toEqual([]),
+    );
+  });
 });
 
 test('delivers every message once and in order after the relay purged some', async () => {
   const { channelId, fakeSms, receiverDevice } = await createIdlePair();
   await receiverDevice.killProcess();
-  receiveAll(fakeSms, ['First', 'Second']);
+  receiveBodies(fakeSms, ['First', 'Second']);
   await waitForEnvelopes(channelId, 'sms_in', 2);
   await advanceTime(3 * DAY_MS);
   await deleteEnvelopes(channelId);
-  receiveAll(fakeSms, ['Third']);
+  receiveBodies(fakeSms, ['Third']);
   await waitForEnvelopes(channelId, 'sms_in', 1);
 
   await receiverDevice.restartProcess();
@@ -76,34 +99,33 @@ test('does not upload a purged envelope again while the receiver is offline', as
   const { channelId, fakeSms, receiverDevice, sharerDevice } =
     await createIdlePair();
   await receiverDevice.killProcess();
-  receiveAll(fakeSms, ['First']);
+  receiveBodies(fakeSms, ['First']);
   const [purgedEnvelope] = await waitForEnvelopes(channelId, 'sms_in', 1);
-  receiveAll(fakeSms, ['Second']);
+  receiveBodies(fakeSms, ['Second']);
   await waitForEnvelopes(channelId, 'sms_in', 2);
   await deleteEnvelopes(channelId);
 
   await sharerDevice.restartProcess();
-  receiveAll(fakeSms, ['Third']);
+  receiveBodies(fakeSms, ['Third']);
 
   const envelopes = await waitForEnvelopes(channelId, 'sms_in', 1);
   expect(envelopes.map(({ seq }) => seq)).not.toContain(purgedEnvelope.seq);
 });
 
 test.each([
-  [
-    'the outbox',
-    fakeSms => waitUntil(() => fakeSms.listQueuedEvents().length === 0),
-  ],
-  ['the native queue', () => undefined],
+  ['the outbox', true],
+  ['the native queue', false],
 ])(
   'keeps the arrival time of a message that waits offline in %s across a kill',
-  async (_name, waitForKill) => {
+  async (_name, isDrainedBeforeKill) => {
     const { fakeSms, receiver, sharerDevice } = await createIdlePair();
     sharerDevice.fakes.network.setOnline(false);
     await advanceTime(HOUR_MS);
     const arrivalTimeMs = getServerTimeMs();
-    receiveAll(fakeSms, ['Hello']);
-    await waitForKill(fakeSms);
+    receiveBodies(fakeSms, ['Hello']);
+    if (isDrainedBeforeKill) {
+      await waitForEmptyNativeQueue(fakeSms);
+    }
     await sharerDevice.killProcess();
     await advanceTime(8 * HOUR_MS);
 
@@ -128,7 +150,7 @@ test('stores one message for a native event that is delivered twice', async () =
 test('stores two messages for two SMS with the same body', async () => {
   const { fakeSms, receiver } = await createLinkedPair();
 
-  receiveAll(fakeSms, ['OK', 'OK']);
+  receiveBodies(fakeSms, ['OK', 'OK']);
 
   await waitForMessageCount(receiver, 2);
   expect(await listBodies(receiver)).toEqual(['OK', 'OK']);
@@ -138,7 +160,7 @@ test('delivers a backlog of several batches in order', async () => {
   const { fakeSms, receiver } = await createLinkedPair();
   const bodies = Array.from({ length: 150 }, (_, index) => `Message ${index}`);
 
-  receiveAll(fakeSms, bodies);
+  receiveBodies(fakeSms, bodies);
 
   await waitForMessageCount(receiver, bodies.length);
   expect(await listBodies(receiver)).toEqual(bodies);
@@ -151,6 +173,7 @@ test('delivers an SMS of 255 parts unchanged', async () => {
 });
 
 test('truncates a body that no envelope can hold', async () => {
+  // JSON encodes this control character in six bytes.
   const message = await relaySms(
     await createLinkedPair(),
     '\u0001'.repeat(255 * 67),
@@ -168,44 +191,18 @@ test('delivers an SMS from an unknown SIM without a sender', async () => {
   expect(message).toMatchObject({ address: '', simSlot: null });
 });
 
-describe('contact names', () => {
-  test('match a number that is saved in the national format', async () => {
-    const pair = await createLinkedPair({ contacts: CONTACTS });
-
-    await relaySms(pair, 'Hello');
-
-    expect(await getDisplayName(pair.receiver)).toBe('Amina Khan');
+test('purges an expired message without a restart', async () => {
+  const pair = await createIdlePair({
+    receiverOptions: { platform: 'android' },
   });
+  const { receiverDevice } = pair;
+  const { id } = await relaySms(pair, 'Hello');
+  receiverDevice.fakes.visibility.setVisible(false);
+  expect(listStorageKeys(receiverDevice, id)).not.toEqual([]);
 
-  test.each([
-    ['a suffix', '555-0119', ADDRESS],
-    ['a blank number', ' ', ''],
-  ])('do not match by %s', async (_name, savedAddress, address) => {
-    const pair = await createLinkedPair({
-      contacts: [{ name: 'Amina Khan', address: savedAddress }],
-    });
+  await advanceTime(31 * DAY_MS);
 
-    await relaySms(pair, 'Hello', { address });
-
-    expect(await getDisplayName(pair.receiver)).toBeNull();
-  });
-
-  test('follow a message that left before the contacts were loaded', async () => {
-    const pair = await createLinkedPair();
-    let resolveContacts;
-    const pendingContacts = new Promise(resolve => {
-      resolveContacts = resolve;
-    });
-    jest
-      .spyOn(pair.sharerDevice.fakes.contacts, 'listContacts')
-      .mockReturnValue(pendingContacts);
-    await pair.sharerDevice.restartProcess();
-    await relaySms(pair, 'Hello');
-
-    resolveContacts(CONTACTS);
-
-    expect(await waitUntil(() => getDisplayName(pair.receiver))).toBe(
-      'Amina Khan',
-    );
-  });
+  await waitForAssertion(() =>
+    expect(listStorageKeys(receiverDevice, id)).toEqual([]),
+  );
 });

@@ -3,7 +3,7 @@ import {
   createTestDevice,
   getChannelReference,
   linkDevices,
-  readChannel,
+  waitForAssertion,
   waitForFinalStatus,
   waitUntil,
 } from '../support';
@@ -12,25 +12,24 @@ import {
   createIdlePair,
   getPhoneState,
   listSentBodies,
+  relayReply,
   SAMPLE_REPLY,
+  waitForChannelState,
   waitForEnvelopes,
   waitForWarning,
 } from './support';
 
-const waitForChannelState = (channelId, state) =>
-  waitUntil(async () => (await readChannel(channelId)).state === state);
-
-/** Resumes, and sends one more reply, which follows anything that was left over. */
+/** Replies are sent in order, so any older reply reaches the radio before "Marker". */
 async function resumeAndSendMarker({ channelId, receiver, sharer }) {
   await waitUntil(() => getPhoneState(receiver).isPaused);
   await sharer.setPaused(false);
   await waitForChannelState(channelId, 'active');
   await waitUntil(() => !getPhoneState(receiver).isPaused);
-  const { id } = await receiver.sendReply({ ...SAMPLE_REPLY, body: 'Marker' });
-  await waitForFinalStatus(receiver, id);
+  await relayReply(receiver, 'Marker');
 }
 
-const RACES = {
+/** Each function pauses, sends a reply and returns its message. */
+const PAUSE_SCENARIOS = {
   'the receiver knows of the pause': async ({ receiver, sharer }) => {
     await sharer.setPaused(true);
     await waitUntil(() => getPhoneState(receiver).isPaused);
@@ -64,27 +63,30 @@ const RACES = {
   },
 };
 
-describe.each(Object.entries(RACES))('when %s', (_name, sendDuringPause) => {
-  test('the reply fails as paused', async () => {
-    const pair = await createIdlePair();
+describe.each(Object.entries(PAUSE_SCENARIOS))(
+  'when %s',
+  (_name, sendDuringPause) => {
+    test('the reply fails as paused', async () => {
+      const pair = await createIdlePair();
 
-    const { id } = await sendDuringPause(pair);
+      const { id } = await sendDuringPause(pair);
 
-    expect((await waitForFinalStatus(pair.receiver, id)).failureReason).toBe(
-      'paused',
-    );
-  });
+      expect((await waitForFinalStatus(pair.receiver, id)).failureReason).toBe(
+        'paused',
+      );
+    });
 
-  test('resuming does not send the reply', async () => {
-    const pair = await createIdlePair();
-    await waitForFinalStatus(pair.receiver, (await sendDuringPause(pair)).id);
-    await waitForChannelState(pair.channelId, 'paused');
+    test('resuming does not send the reply', async () => {
+      const pair = await createIdlePair();
+      await waitForFinalStatus(pair.receiver, (await sendDuringPause(pair)).id);
+      await waitForChannelState(pair.channelId, 'paused');
 
-    await resumeAndSendMarker(pair);
+      await resumeAndSendMarker(pair);
 
-    expect(listSentBodies(pair.fakeSms)).toEqual(['Marker']);
-  });
-});
+      expect(listSentBodies(pair.fakeSms)).toEqual(['Marker']);
+    });
+  },
+);
 
 test('refuses a reply from before a pause that has already ended', async () => {
   const { receiver, sharer, sharerDevice } = await createIdlePair();
@@ -103,7 +105,9 @@ test("reports a pause from the service's notification to the receiver", async ()
 
   fakeSms.setPausedFromNotification(true);
 
-  expect(await waitUntil(() => getPhoneState(receiver).isPaused)).toBe(true);
+  await waitForAssertion(() =>
+    expect(getPhoneState(receiver).isPaused).toBe(true),
+  );
 });
 
 test('opens a link that is confirmed during a pause as paused', async () => {

@@ -85,7 +85,7 @@ test('sends three quick replies in order', async () => {
   expect(listSentBodies(fakeSms)).toEqual(bodies);
 });
 
-test('holds a reply while the radio has not answered the previous one', async () => {
+test('sends no reply before the radio reports the result of the previous one', async () => {
   const { channelId, fakeSms, receiver } = await sendToManualRadio();
 
   await receiver.sendReply({ ...SAMPLE_REPLY, body: 'Second' });

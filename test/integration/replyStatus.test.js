@@ -3,6 +3,7 @@ import { MINUTE_MS } from '../../src/utils/durations';
 import { advanceTime, waitForFinalStatus, waitForMessage } from '../support';
 import {
   ADDRESS,
+  OTHER_ADDRESS,
   relaySms,
   SAMPLE_REPLY,
   sendToManualRadio,
@@ -15,10 +16,12 @@ test('reports partially_sent when the second of three segments fails', async () 
   const { fakeSms, id, radioCall, receiver } =
     await sendToManualRadio(THREE_SEGMENT_REPLY);
 
-  [RESULT_CODES.ok, RESULT_CODES.genericFailure, RESULT_CODES.ok].forEach(
-    (resultCode, segmentIndex) =>
-      fakeSms.reportSent(radioCall, { segmentIndex, resultCode }),
-  );
+  fakeSms.reportSent(radioCall, { segmentIndex: 0 });
+  fakeSms.reportSent(radioCall, {
+    segmentIndex: 1,
+    resultCode: RESULT_CODES.genericFailure,
+  });
+  fakeSms.reportSent(radioCall, { segmentIndex: 2 });
 
   expect((await waitForFinalStatus(receiver, id)).failureReason).toBe(
     'partially_sent',
@@ -62,7 +65,7 @@ test('reports result_timeout when the radio never calls back', async () => {
   );
 });
 
-test('reports result_timeout after 20 minutes when the sharer acknowledged and died', async () => {
+test('reports result_timeout after 20 minutes when the sharer is killed after acknowledging', async () => {
   const { channelId, id, receiver, sharerDevice } = await sendToManualRadio();
   await waitForEmptyRelay(channelId);
   await sharerDevice.killProcess();
@@ -79,7 +82,7 @@ test('applies a status that arrived between a deletion and its undo', async () =
   const { undoDeletion } =
     await pair.receiver.messages.deleteConversation(ADDRESS);
   pair.fakeSms.reportDelivery(pair.radioCall);
-  await relaySms(pair, 'Later', { address: '+12025550163' });
+  await relaySms(pair, 'Later', { address: OTHER_ADDRESS });
 
   await undoDeletion();
 

@@ -5,11 +5,11 @@ import {
   getChannelReference,
   linkDevices,
   listBodies,
-  readChannel,
+  waitForAssertion,
   waitForLinkStatus,
   waitUntil,
 } from '../support';
-import { createIdlePair, relaySms } from './support';
+import { createIdlePair, relaySms, waitForChannelState } from './support';
 
 const UNLINK_ACTIONS = {
   sharer: ({ sharer, channelId }) => sharer.unlinkDevice(channelId),
@@ -18,8 +18,6 @@ const UNLINK_ACTIONS = {
 
 const listSecretNames = device =>
   Object.keys(device.fakes.secureStorage.dumpItems());
-const waitForUnlinkedChannel = channelId =>
-  waitUntil(async () => (await readChannel(channelId)).state === 'unlinked');
 
 async function waitForBothUnlinked({ sharerDevice, receiverDevice }) {
   await waitForLinkStatus(receiverDevice.receiver, 'none');
@@ -32,7 +30,7 @@ describe.each([
   ['sharer', 'receiver'],
   ['receiver', 'sharer'],
 ])('when the %s unlinks', (role, peerRole) => {
-  test('it deletes its key at once, also offline', async () => {
+  test('it deletes its key without a network', async () => {
     const pair = await createLinkedPair();
     pair[`${role}Device`].fakes.network.setOnline(false);
 
@@ -41,7 +39,7 @@ describe.each([
     expect(listSecretNames(pair[`${role}Device`])).toEqual(['storageKey']);
   });
 
-  test(`the ${peerRole} deletes its key, although the upload waited for a restart`, async () => {
+  test(`the ${peerRole} deletes its key when the unlink is uploaded after a restart`, async () => {
     const pair = await createLinkedPair();
     const device = pair[`${role}Device`];
     device.fakes.network.setOnline(false);
@@ -50,10 +48,11 @@ describe.each([
 
     device.fakes.network.setOnline(true);
 
-    await waitUntil(
-      () => listSecretNames(pair[`${peerRole}Device`]).length === 1,
+    await waitForAssertion(() =>
+      expect(listSecretNames(pair[`${peerRole}Device`])).toEqual([
+        'storageKey',
+      ]),
     );
-    expect(listSecretNames(pair[`${peerRole}Device`])).toEqual(['storageKey']);
   });
 
   test(`both can link again after the ${peerRole} was offline for 25 hours`, async () => {
@@ -62,7 +61,7 @@ describe.each([
     const { network } = pair[`${peerRole}Device`].fakes;
     network.setOnline(false);
     await UNLINK_ACTIONS[role](pair);
-    await waitForUnlinkedChannel(pair.channelId);
+    await waitForChannelState(pair.channelId, 'unlinked');
     await advanceTime(25 * HOUR_MS);
     await getChannelReference(pair.channelId).delete();
 
@@ -107,7 +106,7 @@ test('stops serving a device whose unlink could not be stored', async () => {
   expect(sharer.store.getState().devices[0].isBroken).toBe(true);
 });
 
-test('follows an unlink that a suspended tab was not told of', async () => {
+test('applies an unlink from another tab when a suspended tab resumes', async () => {
   const { receiver, receiverDevice } = await createIdlePair({
     receiverOptions: { platform: 'web' },
   });

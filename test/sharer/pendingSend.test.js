@@ -1,3 +1,4 @@
+import { RESULT_CODES } from '../../dev/fakes/fakeRadio';
 import {
   applyRadioEvent,
   applyReply,
@@ -73,23 +74,31 @@ describe('applyReply', () => {
 
 describe('applyRadioEvent', () => {
   test('replaces a timeout with a late success', () => {
-    const send = applyRadioEvent(TIMED_OUT_SEND, createSentEvent(1, -1));
+    const send = applyRadioEvent(
+      TIMED_OUT_SEND,
+      createSentEvent(1, RESULT_CODES.ok),
+    );
 
     expect(send).toMatchObject({ status: 'sent', failureReason: null });
   });
 
   test('ignores the failure of an older attempt', () => {
-    expect(applyRadioEvent(RETRIED_SEND, createSentEvent(1, 4)).status).toBe(
-      'queued',
-    );
+    expect(
+      applyRadioEvent(RETRIED_SEND, createSentEvent(1, RESULT_CODES.noService))
+        .status,
+    ).toBe('queued');
   });
 
   test('keeps the success of an older attempt when the retry fails', () => {
-    const sentSend = applyRadioEvent(RETRIED_SEND, createSentEvent(1, -1));
-
-    expect(applyRadioEvent(sentSend, createSentEvent(2, 4)).status).toBe(
-      'sent',
+    const sentSend = applyRadioEvent(
+      RETRIED_SEND,
+      createSentEvent(1, RESULT_CODES.ok),
     );
+
+    expect(
+      applyRadioEvent(sentSend, createSentEvent(2, RESULT_CODES.noService))
+        .status,
+    ).toBe('sent');
   });
 });
 
@@ -100,7 +109,7 @@ describe('getRefusalReason', () => {
     [{ isLinked: false }, 'expired'],
     [{ isPaused: true }, 'paused'],
     [{ resumeCount: 1 }, 'paused'],
-  ])('answers the conditions %j with %s', (changes, expected) => {
+  ])('for the conditions %j returns %s', (changes, expected) => {
     expect(getRefusalReason(WAITING_SEND, { ...CONDITIONS, ...changes })).toBe(
       expected,
     );

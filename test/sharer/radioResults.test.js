@@ -4,7 +4,7 @@ import {
 } from '../../src/sharer/radioResults';
 
 const SEGMENTS = {
-  silent: { resultCode: null, delivery: 'pending' },
+  noResult: { resultCode: null, delivery: 'pending' },
   sent: { resultCode: -1, delivery: 'pending' },
   rejected: { resultCode: 1, delivery: 'pending' },
   delivered: { resultCode: -1, delivery: 'delivered' },
@@ -29,12 +29,12 @@ test.each([
 });
 
 test.each([
-  [['sent', 'silent'], null],
-  [['rejected', 'silent'], null],
+  [['sent', 'noResult'], null],
+  [['rejected', 'noResult'], null],
   [['sent', 'sent'], 'sent'],
   [['sent', 'delivered'], 'sent'],
   [['delivered', 'reportOnly'], 'delivered'],
-  [['sent', 'rejected', 'silent'], 'partially_sent'],
+  [['sent', 'rejected', 'noResult'], 'partially_sent'],
   [['delivered', 'undelivered'], 'partially_sent'],
   [['sent', 'undelivered'], 'not_delivered'],
 ])('summarises the segments %j as %s', (names, expected) => {

@@ -25,7 +25,9 @@ test('reads a record after reopening', async () => {
 test('stores no plaintext', async () => {
   const { storage } = await createFilledDatabase();
 
-  expect(storage.dumpRows().first).not.toContain('Your code');
+  const [, ciphertext] = storage.dumpRows().first.split('.');
+
+  expect(atob(ciphertext)).not.toContain(RECORD.body);
 });
 
 test('writes nothing when the transaction throws', async () => {

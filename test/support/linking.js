@@ -49,7 +49,6 @@ export async function createLinkedPair({
   const sharerDevice = await createTestDevice(sharerOptions);
   const receiverDevice = await createTestDevice({
     platform: 'ios',
-    timeline: sharerOptions.timeline,
     ...receiverOptions,
   });
   const channelId = await linkDevices(sharerDevice, receiverDevice);

@@ -1,3 +1,4 @@
+import { hasFields } from './hasFields';
 import { waitUntil } from './waitUntil';
 
 /** Returns the Inbox's conversations once all of them are loaded. */
@@ -51,11 +52,11 @@ export async function listBodies(receiver, conversationId) {
 
 /** Returns the first message that has all of `expectedFields`. */
 export function waitForMessage(receiver, expectedFields) {
-  const hasFields = message =>
-    Object.entries(expectedFields).every(
-      ([name, value]) => message[name] === value,
-    );
-  return waitUntil(async () => (await listMessages(receiver)).find(hasFields));
+  return waitUntil(async () =>
+    (await listMessages(receiver)).find(message =>
+      hasFields(message, expectedFields),
+    ),
+  );
 }
 
 /** Returns all messages once there are at least `expectedCount`. */

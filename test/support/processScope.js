@@ -28,6 +28,11 @@ export function createProcessScope() {
     };
   }
 
+  /** As a `finally` callback, keeps a result from reaching a killed process. */
+  function blockIfKilled() {
+    return isAlive ? undefined : createPendingPromise();
+  }
+
   function callMember(service, name, args) {
     if (GETTER_NAMES.includes(name)) {
       return service[name](...args);
@@ -39,9 +44,7 @@ export function createProcessScope() {
       return createPendingPromise();
     }
     const result = service[name](...args);
-    return result?.then
-      ? result.finally(() => (isAlive ? undefined : createPendingPromise()))
-      : result;
+    return result?.then ? result.finally(blockIfKilled) : result;
   }
 
   /** Members are looked up on each call, so a later `jest.spyOn` takes effect. */

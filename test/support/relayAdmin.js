@@ -94,13 +94,9 @@ async function backdateSnapshot(snapshot, durationMs) {
   }
 }
 
+/** Subtracts `durationMs` from every timestamp in the documents of `snapshots`. */
 export async function backdateSnapshots(snapshots, durationMs) {
   await Promise.all(
     snapshots.map(snapshot => backdateSnapshot(snapshot, durationMs)),
   );
-}
-
-/** Moves every timestamp in the channel back by `durationMs`. No clock moves. */
-export async function backdateChannel(channelId, durationMs) {
-  await backdateSnapshots(await listChannelSnapshots(channelId), durationMs);
 }

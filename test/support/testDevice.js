@@ -33,6 +33,7 @@ async function createFirebase(savedUser) {
   return firebase;
 }
 
+/** Creates what one run of the app owns: a Firebase app and a runtime on `fakes`. */
 async function createProcess({
   fakes,
   timeline,
@@ -49,6 +50,7 @@ async function createProcess({
   );
   const runtime = createRuntime({
     ...services,
+    // Bound a second time, so that a killed process reaches no spy or decorator.
     loadRelayClient: async () => scope.bindService(relayClient),
   });
 
@@ -79,8 +81,7 @@ async function createProcess({
  * @property {boolean} [isStarted=true] False leaves `runtime.start()` to the test.
  * @property {object} [fakes] Replaces the fakes of the same names.
  * @property {(relayClient: object) => object} [decorateRelayClient] Applied in every process.
- * @property {ReturnType<import('./timeline').createTimeline>} [timeline]
- * @property {import('firebase/auth').User} [savedUser]
+ * @property {import('firebase/auth').User} [savedUser] The user that Auth restores at the start.
  */
 
 /**
@@ -94,10 +95,10 @@ export async function createTestDevice(options = {}) {
     role,
     isStarted = true,
     savedUser = null,
-    timeline = getTestTimeline(),
     decorateRelayClient = relayClient => relayClient,
   } = options;
   const fakes = { ...createFakeServices(options), ...options.fakes };
+  const timeline = getTestTimeline();
   const processOptions = { fakes, timeline, decorateRelayClient };
   timeline.addClock(fakes.clock);
   let appProcess = await createProcess({ ...processOptions, savedUser });
@@ -137,7 +138,6 @@ export async function createTestDevice(options = {}) {
       const { storage, secureStorage, clock, network } = fakes;
       return createTestDevice({
         platform: fakes.device.platform,
-        timeline,
         savedUser: getUser(),
         fakes: {
           storage: storage.openConnection(),

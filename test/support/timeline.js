@@ -4,6 +4,7 @@ import { waitUntil } from './waitUntil';
 
 const TIMESTAMP_NAME_PATTERN = /(At|AtServer|TimeMs)$/;
 
+/** Adds `shiftMs` to the timestamp fields of a document, or of each one in a list. */
 function shiftTimestamps(value, shiftMs) {
   if (Array.isArray(value)) {
     return value.map(item => shiftTimestamps(item, shiftMs));
@@ -30,13 +31,14 @@ function getChannelId(firstArgument) {
  * emulator's clock can't move, so advancing backdates the stored documents and
  * adds the same duration to every timestamp that a device reads.
  */
-export function createTimeline() {
+function createTimeline() {
   const clocks = new Set();
   const channelIds = new Set();
   const activeCalls = new Set();
   let shiftMs = 0;
   let activeAdvance = null;
 
+  /** Delays the request while time is advancing, and shifts its result. */
   async function runCall({ sendRequest, isConnected }) {
     while (activeAdvance) {
       await activeAdvance;
@@ -63,13 +65,14 @@ export function createTimeline() {
     if (typeof channelId === 'string') {
       channelIds.add(channelId);
     }
+    // The last argument of a `watch…` member is its observer.
     return name.startsWith('watch')
       ? relayClient[name](...args.slice(0, -1), shiftObserver(args.at(-1)))
       : runCall({ sendRequest: () => relayClient[name](...args), isConnected });
   }
 
-  // No request is in flight meanwhile, or it would mix the two time bases.
-  async function moveTime(durationMs) {
+  async function applyShift(durationMs) {
+    // A request in flight would add the new `shiftMs` to a timestamp that is not backdated.
     await waitUntil(() => ![...activeCalls].some(call => call.isConnected()));
     const snapshots = await Promise.all(
       [...channelIds].map(listChannelSnapshots),
@@ -96,7 +99,7 @@ export function createTimeline() {
       return Object.fromEntries(members);
     },
     async advanceTime(durationMs) {
-      activeAdvance = moveTime(durationMs).finally(() => {
+      activeAdvance = applyShift(durationMs).finally(() => {
         activeAdvance = null;
       });
       await activeAdvance;

@@ -27,3 +27,11 @@ export async function waitUntil(
   timeoutError.message = `waitUntil timed out after ${timeoutMs} ms with ${lastResult} from ${getValue}`;
   throw timeoutError;
 }
+
+/** Repeats `runAssertion` until it no longer throws. */
+export async function waitForAssertion(runAssertion) {
+  await waitUntil(async () => {
+    await runAssertion();
+    return true;
+  });
+}
