@@ -3,13 +3,12 @@ import { SECOND_MS } from '../utils/durations';
 import { buildUnlinkedAlert } from './alertContent';
 import { buildGenericNotification } from './messageContent';
 
-/** The purge retries until it succeeds, and must not hold up the next wake. */
+/** The purge retries until it succeeds, so a wake waits only this long for it. */
 const PURGE_TIMEOUT_MS = 5 * SECOND_MS;
 
 /**
- * Returns the wake path of every platform. The receiver fetches, decrypts and
- * stores; its `onMessagesReceived` event has queued the notifications by the
- * time `syncMessages` settles.
+ * Returns the handler for `PushService.onWake`. `receiver.syncMessages` fetches,
+ * decrypts and stores, and its `onMessagesReceived` event queues the notifications.
  */
 export function createWakeHandler({ runtime, receiver, enqueueTask }) {
   const { clock, logger, notifications } = runtime.services;
@@ -40,6 +39,7 @@ export function createWakeHandler({ runtime, receiver, enqueueTask }) {
       : buildGenericNotification(runtime, 'upToDate');
   }
 
+  /** Browsers revoke a subscription whose pushes show no new notification. */
   async function showFallbackIfNeeded({ isSynced, earlierIds }) {
     const shownNotifications = await notifications.listNotifications();
     if (shownNotifications.some(({ id }) => !earlierIds.includes(id))) {
@@ -47,7 +47,7 @@ export function createWakeHandler({ runtime, receiver, enqueueTask }) {
     }
     const fallback = buildFallback({ isSynced, shownNotifications });
     await notifications.showNotification(fallback);
-    // While a tab is visible, the required notification need not stay on display.
+    // While a conversation is in view, the required notification need not stay on display.
     const visibleKeys = await notifications.listVisibleKeys();
     if (fallback.kind === 'generic' && visibleKeys.length > 0) {
       await notifications.dismissNotification(fallback.tag);
@@ -66,6 +66,7 @@ export function createWakeHandler({ runtime, receiver, enqueueTask }) {
       ({ id }) => id,
     );
     const isSynced = await trySyncMessages();
+    // For any `source`, this also waits for the notifications that the sync queued.
     await enqueueTask(async () => {
       if (source === 'push') {
         await showFallbackIfNeeded({ isSynced, earlierIds });

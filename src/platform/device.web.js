@@ -1,6 +1,6 @@
 import { parse as parseUserAgent } from 'bowser';
 
-/** Where users know a system by another name than Bowser's. */
+/** Replaces Bowser's `os.name` with the name that users know. */
 const SYSTEM_NAMES = { macOS: 'Mac', 'Chrome OS': 'Chromebook' };
 
 function formatDeviceName({ browser, os, platform }) {
@@ -10,7 +10,7 @@ function formatDeviceName({ browser, os, platform }) {
 }
 
 /**
- * @param {string} [appVersion] The service worker shows none.
+ * @param {string} [appVersion] The service worker omits it.
  * @returns {import('../types/ServiceTypes').DeviceService}
  */
 export function createDeviceService(appVersion = '') {

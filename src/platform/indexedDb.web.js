@@ -9,7 +9,7 @@ export const STORE_NAME = 'entries';
 export function createConnector(databaseName) {
   let connection = null;
 
-  function forgetConnection() {
+  function resetConnection() {
     connection = null;
   }
 
@@ -17,9 +17,9 @@ export function createConnector(databaseName) {
     if (connection === null) {
       connection = openDB(databaseName, 1, {
         upgrade: database => database.createObjectStore(STORE_NAME),
-        terminated: forgetConnection,
+        terminated: resetConnection,
       });
-      connection.catch(forgetConnection);
+      connection.catch(resetConnection);
     }
     return connection;
   };

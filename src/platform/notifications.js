@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { createDispatcher } from '../notifications/dispatcher';
 import { createVisibleKeyHolder } from '../notifications/visibleKeyHolder';
 
+/** The system lists a notification only some time after it is posted, so recent posts are added. */
 const MAX_POST_DELAY_MS = 2000;
 
 /**
@@ -76,7 +77,6 @@ function parseNotification({ request }) {
   return JSON.parse(request.content.data?.json ?? 'null');
 }
 
-/** Covers the moment between posting a notification and the system listing it. */
 function createNotificationDisplay() {
   const lastPosts = new Map();
 
@@ -106,7 +106,10 @@ function createNotificationDisplay() {
         ...presented.map(parseNotification).filter(Boolean),
         ...listRecentPosts(),
       ];
-      return [...new Map(notifications.map(item => [item.tag, item])).values()];
+      const latestByTag = new Map(
+        notifications.map(notification => [notification.tag, notification]),
+      );
+      return [...latestByTag.values()];
     },
   };
 }

@@ -1,4 +1,5 @@
-// What Hermes lacks. A phone's entry file imports this first.
+// Hermes lacks `crypto.getRandomValues` and `Intl.PluralRules`. A phone's entry
+// file imports this first.
 import 'react-native-get-random-values';
 // FormatJS advises the forced polyfill for React Native, as its detection is slow.
 import '@formatjs/intl-pluralrules/polyfill-force.js';

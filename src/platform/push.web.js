@@ -7,7 +7,7 @@ function getServerKey(subscription) {
 }
 
 /**
- * A tab's half of Web Push. Pushes wake only the service worker, because an
+ * Subscribes to Web Push. Pushes wake only the service worker, because an
  * open tab has its own Firestore listener.
  *
  * @returns {import('../types/NotificationTypes').PushService}

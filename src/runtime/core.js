@@ -4,7 +4,8 @@ import { openDatabase } from '../storage/database';
 import { loadSettings } from './settings';
 
 /**
- * Opens what both roles need, and reports its condition to `store`.
+ * Opens what both roles need, and keeps `storageProblem` and `isOffline` current
+ * in `store`.
  *
  * @returns {Promise<Omit<import('../types/RuntimeTypes').Core, 'unlinkOutbox'>>}
  */

@@ -37,12 +37,14 @@ export function createRuntime(services) {
   const store = createStore(() => INITIAL_STATE);
   const i18n = createI18n();
   const roleMutex = new Mutex();
+  // Set by `start`.
   let rootScope = null;
   let startTask = null;
   let firstStartAttempt = null;
-  let deferredStart = null;
   let setLanguage = null;
+  // Set by each start attempt.
   let core = null;
+  let deferredStart = null;
   let roleScope = null;
 
   function applySettings(settings) {

@@ -56,13 +56,13 @@ export function startServiceWorker(createFirebase) {
   /** Runs `callback` with a started runtime, and stops it so that the worker can go idle. */
   function runWithRuntime(callback) {
     return mutex.runExclusive(async () => {
-      const { services, closeFirebase, ...dispatchers } =
+      const { services, closeFirebase, dispatchResponse, dispatchWake } =
         createWorkerServices(createFirebase);
       const runtime = createRuntime(services);
       try {
         await startWithTimeout(runtime);
         const isReady = runtime.store.getState().notifier !== null;
-        await callback({ runtime, isReady, ...dispatchers });
+        await callback({ runtime, isReady, dispatchResponse, dispatchWake });
       } finally {
         runtime.stop();
         await closeFirebase();
