@@ -4,11 +4,15 @@ import { buildFailedReplyAlert } from './alertContent';
 const REPLIED_IDS_NAME = 'repliedNotificationIds';
 const MAX_REPLIED_ID_COUNT = 20;
 
-/** Sends replies that were typed into a notification, and reports their failure. */
-export function createInlineReplySender({ runtime, receiver, enqueueTask }) {
+/** Returns a function that sends a reply typed into a notification, and reports its failure. */
+export function createInlineReplySender({
+  runtime,
+  receiver,
+  scope,
+  enqueueTask,
+}) {
   const { notifications, secureStorage } = runtime.services;
   const messageStore = receiver.messages;
-  const openThreads = new Set();
 
   /** Returns true once for each `notificationId`, also across restarts. */
   async function claimNotification(notificationId) {
@@ -48,6 +52,7 @@ export function createInlineReplySender({ runtime, receiver, enqueueTask }) {
       const draft = [conversation.draft, text].filter(Boolean).join('\n');
       await messageStore.updateConversation(conversation.id, { draft });
     } catch {
+      // The notification is then the only copy of `text`.
       return showFailure(conversation, failureReason, { body: text });
     }
     return showFailure(conversation, failureReason, {
@@ -60,7 +65,7 @@ export function createInlineReplySender({ runtime, receiver, enqueueTask }) {
       messageStore.getConversationKey(conversation.id),
       { anchorMessageId: messageId },
     );
-    openThreads.add(thread);
+    const removeCleanup = scope.addCleanup(thread.close);
     const unsubscribe = thread.store.subscribe(({ isLoaded, messages }) => {
       const message = messages.find(({ id }) => id === messageId);
       if (!isLoaded || message?.status === 'queued') {
@@ -68,7 +73,7 @@ export function createInlineReplySender({ runtime, receiver, enqueueTask }) {
       }
       unsubscribe();
       thread.close();
-      openThreads.delete(thread);
+      removeCleanup();
       if (message?.status === 'failed') {
         enqueueTask(() => showFailure(conversation, message.failureReason));
       }
@@ -80,24 +85,19 @@ export function createInlineReplySender({ runtime, receiver, enqueueTask }) {
     return conversation.lastInboundSlot ?? sims[0]?.slotIndex;
   }
 
-  return {
-    async sendInlineReply({ notification, text }, conversation) {
-      try {
-        if (await claimNotification(notification.id)) {
-          const message = await receiver.sendReply({
-            conversationId: conversation.id,
-            address: conversation.address,
-            body: text,
-            simSlot: getDefaultSimSlot(conversation),
-          });
-          watchStatus(conversation, message.id);
-        }
-      } catch (error) {
-        await saveRejectedReply(conversation, text, error);
+  return async function sendInlineReply({ notification, text }, conversation) {
+    try {
+      if (await claimNotification(notification.id)) {
+        const message = await receiver.sendReply({
+          conversationId: conversation.id,
+          address: conversation.address,
+          body: text,
+          simSlot: getDefaultSimSlot(conversation),
+        });
+        watchStatus(conversation, message.id);
       }
-    },
-    stop() {
-      openThreads.forEach(thread => thread.close());
-    },
+    } catch (error) {
+      await saveRejectedReply(conversation, text, error);
+    }
   };
 }

@@ -4,12 +4,13 @@ import { createTaskQueue } from './taskQueue';
 export function startPushRegistration({
   runtime,
   receiver,
+  scope,
   onPermissionStatus,
 }) {
   const { logger, network, permissions, push, visibility } = runtime.services;
   // Separate queues, because `push.register` can wait on the network.
-  const permissionQueue = createTaskQueue(logger);
-  const tokenQueue = createTaskQueue(logger);
+  const enqueuePermissionTask = createTaskQueue(scope, logger);
+  const enqueueTokenTask = createTaskQueue(scope, logger);
 
   async function registerToken() {
     if (receiver.store.getState().link.status === 'active') {
@@ -19,18 +20,16 @@ export function startPushRegistration({
 
   function applyPermissionStatus(permissionStatus) {
     onPermissionStatus(permissionStatus);
-    tokenQueue.enqueueTask(registerToken);
+    enqueueTokenTask(registerToken);
   }
 
   function refreshRegistration() {
-    permissionQueue.enqueueTask(async () =>
+    enqueuePermissionTask(async () =>
       applyPermissionStatus(await permissions.getStatus('notifications')),
     );
   }
 
-  const stopCallbacks = [
-    permissionQueue.stop,
-    tokenQueue.stop,
+  const unsubscribers = [
     visibility.onChange(isVisible => isVisible && refreshRegistration()),
     network.onChange(isOnline => isOnline && refreshRegistration()),
     receiver.store.subscribe(({ link }, previous) => {
@@ -39,6 +38,7 @@ export function startPushRegistration({
       }
     }),
   ];
+  unsubscribers.forEach(scope.addCleanup);
   refreshRegistration();
 
   return {
@@ -47,6 +47,5 @@ export function startPushRegistration({
         await permissions.requestPermission('notifications'),
       );
     },
-    stop: () => stopCallbacks.forEach(callback => callback()),
   };
 }

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { buildUnlinkedAlert, UNLINKED_TAG } from './alertContent';
+import { dismissAllNotifications } from './dismissAllNotifications';
 import { createInlineReplySender } from './inlineReply';
 import { createMessagePresenter } from './messagePresenter';
 import { startPushRegistration } from './pushRegistration';
@@ -8,21 +9,20 @@ import { createTaskQueue } from './taskQueue';
 import { createWakeHandler } from './wakeHandler';
 
 /**
- * Connects a receiver to the platform's notifications and push. It needs no
- * mounted screen.
+ * Connects a receiver to the platform's notifications and push until `scope`
+ * closes. It needs no mounted screen.
  *
- * @returns {import('../types/RuntimeTypes').ReceiverNotifier & { stop: () => void }}
+ * @returns {import('../types/RuntimeTypes').ReceiverNotifier}
  */
-export function startReceiverNotifier({ runtime, receiver }) {
+export function startReceiverNotifier({ runtime, receiver, scope }) {
   const { logger, notifications, push, visibility } = runtime.services;
   const store = createStore(() => ({
     permissionStatus: null,
     openRequest: null,
   }));
-  const { enqueueTask, stop: stopQueue } = createTaskQueue(logger);
-  const context = { runtime, receiver, enqueueTask };
+  const enqueueTask = createTaskQueue(scope, logger);
+  const context = { runtime, receiver, scope, enqueueTask };
   const presenter = createMessagePresenter(context);
-  const replySender = createInlineReplySender(context);
   const registration = startPushRegistration({
     ...context,
     onPermissionStatus: permissionStatus =>
@@ -30,7 +30,7 @@ export function startReceiverNotifier({ runtime, receiver }) {
   });
   const handleResponse = createResponseHandler({
     ...context,
-    sendInlineReply: replySender.sendInlineReply,
+    sendInlineReply: createInlineReplySender(context),
     onOpenRequest: openRequest => store.setState({ openRequest }),
   });
   let openConversationKey = null;
@@ -50,33 +50,38 @@ export function startReceiverNotifier({ runtime, receiver }) {
       await notifications.dismissNotification(UNLINKED_TAG);
       return;
     }
-    for (const { tag } of await notifications.listNotifications()) {
-      if (tag !== UNLINKED_TAG) {
-        await notifications.dismissNotification(tag);
-      }
-    }
+    await dismissAllNotifications(notifications, { exceptTag: UNLINKED_TAG });
     if (endReason === 'unlinked' && !visibility.isVisible()) {
       await notifications.showNotification(buildUnlinkedAlert(runtime));
     }
   }
 
-  const stopCallbacks = [
-    stopQueue,
-    replySender.stop,
-    registration.stop,
-    () => notifications.setVisibleKey(null),
+  function handleReceiverState({ link }, { link: previous }) {
+    if (
+      link.status !== previous.status ||
+      link.endReason !== previous.endReason
+    ) {
+      enqueueTask(() => presentLinkChange(link));
+    }
+  }
+
+  /** Notifications on display keep the text and the Reply action that they were posted with. */
+  function handleRuntimeState({ settings }, { settings: previous }) {
+    if (
+      (previous.isPreviewEnabled && !settings.isPreviewEnabled) ||
+      (!previous.isAppLockEnabled && settings.isAppLockEnabled)
+    ) {
+      enqueueTask(() => dismissAllNotifications(notifications));
+    }
+  }
+
+  const unsubscribers = [
     receiver.onMessagesReceived(messages => {
       enqueueTask(() => presenter.presentMessages(messages));
     }),
     receiver.messages.inbox.subscribe(dismissStaleNotifications),
-    receiver.store.subscribe(({ link }, { link: previousLink }) => {
-      if (
-        link.status !== previousLink.status ||
-        link.endReason !== previousLink.endReason
-      ) {
-        enqueueTask(() => presentLinkChange(link));
-      }
-    }),
+    receiver.store.subscribe(handleReceiverState),
+    runtime.store.subscribe(handleRuntimeState),
     visibility.onChange(publishVisibleKey),
     visibility.onChange(dismissStaleNotifications),
     notifications.onResponse(response =>
@@ -84,6 +89,8 @@ export function startReceiverNotifier({ runtime, receiver }) {
     ),
     push.onWake(createWakeHandler(context)),
   ];
+  unsubscribers.forEach(scope.addCleanup);
+  scope.addCleanup(() => notifications.setVisibleKey(null));
   dismissStaleNotifications();
 
   return {
@@ -97,6 +104,5 @@ export function startReceiverNotifier({ runtime, receiver }) {
       publishVisibleKey();
     },
     clearOpenRequest: () => store.setState({ openRequest: null }),
-    stop: () => stopCallbacks.forEach(callback => callback()),
   };
 }

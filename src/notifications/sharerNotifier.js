@@ -20,12 +20,12 @@ function findPermissionIssue({ devices, issues }) {
 }
 
 /** Alerts the holder of the SIM phone to a revoked permission and to a failed reply. */
-export function startSharerNotifier({ runtime, sharer }) {
+export function startSharerNotifier({ runtime, sharer, scope }) {
   const { logger, notifications } = runtime.services;
-  const queue = createTaskQueue(logger);
+  const enqueueTask = createTaskQueue(scope, logger);
 
   function presentPermissionIssue(issue) {
-    queue.enqueueTask(() =>
+    enqueueTask(() =>
       issue
         ? notifications.showNotification(buildPermissionAlert(runtime, issue))
         : notifications.dismissNotification(PERMISSION_TAG),
@@ -33,7 +33,7 @@ export function startSharerNotifier({ runtime, sharer }) {
   }
 
   function presentFailedReply(failedReply) {
-    queue.enqueueTask(() =>
+    enqueueTask(() =>
       failedReply
         ? notifications.showNotification(
             buildFailedReplyAlert(runtime, failedReply, {
@@ -44,7 +44,7 @@ export function startSharerNotifier({ runtime, sharer }) {
     );
   }
 
-  const unsubscribe = sharer.store.subscribe((state, previousState) => {
+  function handleStateChange(state, previousState) {
     const issue = findPermissionIssue(state);
     if (issue !== findPermissionIssue(previousState)) {
       presentPermissionIssue(issue);
@@ -52,13 +52,8 @@ export function startSharerNotifier({ runtime, sharer }) {
     if (state.failedReply !== previousState.failedReply) {
       presentFailedReply(state.failedReply);
     }
-  });
-  presentPermissionIssue(findPermissionIssue(sharer.store.getState()));
+  }
 
-  return {
-    stop() {
-      unsubscribe();
-      queue.stop();
-    },
-  };
+  scope.addCleanup(sharer.store.subscribe(handleStateChange));
+  presentPermissionIssue(findPermissionIssue(sharer.store.getState()));
 }

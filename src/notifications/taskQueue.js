@@ -2,24 +2,17 @@ import { Mutex } from 'async-mutex';
 import { getErrorCode } from '../utils/AppError';
 
 /**
- * Runs notification tasks in order. A failure is logged and never reaches the
- * code that stores or sends messages.
+ * Returns a function that runs notification tasks in order until `scope` closes.
+ * A failure is logged and never reaches the code that stores or sends messages.
  */
-export function createTaskQueue(logger) {
+export function createTaskQueue(scope, logger) {
   const mutex = new Mutex();
-  let isStopped = false;
 
-  return {
-    enqueueTask: task =>
-      mutex
-        .runExclusive(() => (isStopped ? undefined : task()))
-        .catch(error =>
-          logger.logWarning('notification_failed', {
-            code: getErrorCode(error),
-          }),
-        ),
-    stop() {
-      isStopped = true;
-    },
+  return async function enqueueTask(task) {
+    try {
+      await mutex.runExclusive(() => (scope.isClosed() ? undefined : task()));
+    } catch (error) {
+      logger.logWarning('notification_failed', { code: getErrorCode(error) });
+    }
   };
 }

@@ -1,3 +1,4 @@
+import { dismissAllNotifications } from '../notifications/dismissAllNotifications';
 import {
   getSharedKeyName,
   HANDSHAKE_KEY_NAME,
@@ -14,12 +15,6 @@ async function eraseNativeState(sms) {
   while (events.length > 0) {
     await sms.acknowledgeEvents(events.map(event => event.eventId));
     events = await sms.readEvents(EVENT_BATCH_SIZE);
-  }
-}
-
-async function dismissNotifications(notifications) {
-  for (const { tag } of await notifications.listNotifications()) {
-    await notifications.dismissNotification(tag);
   }
 }
 
@@ -50,7 +45,7 @@ export async function eraseDevice(services) {
   if (sms) {
     await eraseNativeState(sms);
   }
-  await dismissNotifications(notifications);
+  await dismissAllNotifications(notifications);
   // The server ties the role and the links to the uid, so the device needs a new one.
   await (await loadRelayClient()).signOut();
   await storage.runExclusive(async () => {

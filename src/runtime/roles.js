@@ -7,15 +7,18 @@ export { startUnlinkOutbox } from '../relay/unlinkOutbox';
 
 async function startSharerRole(runtime, core) {
   const { sharer, startRelaying } = await loadSharer(core);
-  core.scope.addCleanup(startSharerNotifier({ runtime, sharer }).stop);
+  startSharerNotifier({ runtime, sharer, scope: core.scope });
   startRelaying();
   return { sharer };
 }
 
 async function startReceiverRole(runtime, core) {
   const { receiver, startReceiving } = await loadReceiver(core);
-  const notifier = startReceiverNotifier({ runtime, receiver });
-  core.scope.addCleanup(notifier.stop);
+  const notifier = startReceiverNotifier({
+    runtime,
+    receiver,
+    scope: core.scope,
+  });
   startReceiving();
   return { receiver, notifier };
 }

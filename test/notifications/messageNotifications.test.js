@@ -112,8 +112,7 @@ describe('suppression', () => {
 
   test('shows nothing for the conversation in view', async () => {
     const pair = await createBackgroundPair({ isVisible: true });
-    const { notifier } = pair.receiverDevice.runtime.store.getState();
-    notifier.setVisibleConversation(CONTACT.address);
+    pair.getNotifier().setVisibleConversation(CONTACT.address);
 
     await pair.relaySms();
 
@@ -122,8 +121,7 @@ describe('suppression', () => {
 
   test('notifies for the open conversation once the app is hidden', async () => {
     const pair = await createBackgroundPair({ isVisible: true });
-    const { notifier } = pair.receiverDevice.runtime.store.getState();
-    notifier.setVisibleConversation(CONTACT.address);
+    pair.getNotifier().setVisibleConversation(CONTACT.address);
     pair.receiverDevice.fakes.visibility.setVisible(false);
 
     await pair.relaySms();
@@ -209,6 +207,18 @@ describe('dismissal', () => {
 
     expect(await pair.listSettledNotifications()).toEqual([]);
   });
+
+  test.each([{ isPreviewEnabled: false }, { isAppLockEnabled: true }])(
+    'dismisses a notification that predates the setting %j',
+    async changes => {
+      const pair = await createBackgroundPair();
+      await pair.relayAndNotify();
+
+      await pair.receiverDevice.runtime.updateSettings(changes);
+
+      expect(await pair.listSettledNotifications()).toEqual([]);
+    },
+  );
 
   test('replaces all notifications with an alert when the sharer unlinks', async () => {
     const pair = await createBackgroundPair();
