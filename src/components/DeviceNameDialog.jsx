@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useRuntime from '../hooks/useRuntime';
+import { getTextDirection } from '../i18n/bidi';
 import { MAX_DEVICE_NAME_LENGTH } from '../protocol/limits';
 import AppButton from './AppButton';
 import AppDialog from './AppDialog';
@@ -55,6 +56,7 @@ export default function DeviceNameDialog({ initialName, onClose }) {
         defaultValue={initialName}
         error={errorKey && t(errorKey, { maxLength: MAX_DEVICE_NAME_LENGTH })}
         hint={errorKey ? undefined : t('settings.deviceName.hint')}
+        direction={getTextDirection(text)}
         autoFocus
         autoCapitalize="words"
         blurOnSubmit={false}

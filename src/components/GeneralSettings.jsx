@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useLanguage from '../hooks/useLanguage';
 import useRuntimeState from '../hooks/useRuntimeState';
+import { isolateText } from '../i18n/bidi';
 import DeviceNameDialog from './DeviceNameDialog';
 import LanguageSheet from './LanguageSheet';
 import ListRow from './ListRow';
@@ -24,7 +25,7 @@ export default function GeneralSettings() {
       <ListRow
         icon="pencil-outline"
         title={t('settings.deviceName.title')}
-        description={deviceName}
+        description={isolateText(deviceName)}
         onPress={() => setEditedSetting('deviceName')}
       />
       <LanguageSheet

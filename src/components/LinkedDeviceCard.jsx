@@ -84,7 +84,7 @@ export default function LinkedDeviceCard({ device }) {
     <TonalCard>
       <ListRow
         leading={<PlatformTile platform={device.platform} size={46} />}
-        title={device.name}
+        title={deviceName}
         trailing={!isNarrow && unlinkButton}>
         {renderStatus()}
         <SecondaryText>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import useReceiverState from '../hooks/useReceiverState';
 import useRecipientLabels from '../hooks/useRecipientLabels';
 import useTimeFormat from '../hooks/useTimeFormat';
+import { isolateText } from '../i18n/bidi';
 import { joinDetails } from '../utils/joinDetails';
 import { countSegments } from '../utils/segments';
 import DirectionalText from './DirectionalText';
@@ -29,7 +30,7 @@ export default function MessageDetails({ message }) {
     ]),
     sim: joinDetails([
       simSlot && t('simPhone.simName', { slot: simSlot }),
-      carrierLabel,
+      carrierLabel && isolateText(carrierLabel),
     ]),
     parts: String(countSegments(message.body).segmentCount),
     keptUntil: formatDate(message.expiresAt),

@@ -2,6 +2,7 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import useIsWide from '../hooks/useIsWide';
+import { isolateText } from '../i18n/bidi';
 import { RADIUS } from '../theme';
 import ActionMenu from './ActionMenu';
 import TonalChip from './TonalChip';
@@ -20,7 +21,7 @@ function SimPicker({ sims, simSlot, prefersCompact, onChoose }) {
   const actions = sims.map(({ slotIndex, carrierLabel }) => ({
     icon: 'sim-outline',
     title: t('simPhone.simName', { slot: slotIndex }),
-    description: carrierLabel,
+    description: carrierLabel && isolateText(carrierLabel),
     isChecked: slotIndex === simSlot,
     onPress: () => onChoose(slotIndex),
   }));

@@ -3,8 +3,8 @@ const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
 const DIRECTIONAL_FORMATTING_PATTERN = /[\u202a-\u202e\u2066-\u2069]/g;
-const LETTER_PATTERN = /\p{L}/u;
-const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+const STRONG_CHARACTER_PATTERN = /[\p{L}\u061c\u200e\u200f]/u;
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufefc]/;
 
 function wrapInIsolate(initiator, text) {
   // A formatting character inside `text` could end the isolate early.
@@ -22,8 +22,8 @@ export function isolateText(text) {
   return wrapInIsolate(FIRST_STRONG_ISOLATE, text);
 }
 
-/** Returns the direction of the first letter of `text`, or "ltr" without one. */
+/** Returns the direction of the first letter or directional mark in `text`, or else "ltr". */
 export function getTextDirection(text) {
-  const firstLetter = text.match(LETTER_PATTERN)?.[0] ?? '';
-  return RIGHT_TO_LEFT_PATTERN.test(firstLetter) ? 'rtl' : 'ltr';
+  const character = text.match(STRONG_CHARACTER_PATTERN)?.[0] ?? '';
+  return RIGHT_TO_LEFT_PATTERN.test(character) ? 'rtl' : 'ltr';
 }

@@ -11,6 +11,7 @@ import TonalCard from '../components/TonalCard';
 import useGoBack from '../hooks/useGoBack';
 import useReachability from '../hooks/useReachability';
 import useReceiverState from '../hooks/useReceiverState';
+import { isolateText } from '../i18n/bidi';
 
 export default function SimPhoneScreen() {
   const { t } = useTranslation();
@@ -55,7 +56,7 @@ export default function SimPhoneScreen() {
             key={sim.slotIndex}
             icon="sim-outline"
             title={t('simPhone.simName', { slot: sim.slotIndex })}
-            description={sim.carrierLabel}
+            description={sim.carrierLabel && isolateText(sim.carrierLabel)}
           />
         ))}
         {phone.sims.length === 0 && (

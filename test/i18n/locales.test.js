@@ -5,7 +5,6 @@ import { createI18n } from '../../src/i18n/i18n';
 import { LANGUAGES } from '../../src/i18n/languages';
 
 const SOURCE_DIRECTORY = path.resolve(__dirname, '../../src');
-const RIGHT_TO_LEFT_MARK = '\u200f';
 
 const PLACEHOLDER_PATTERN = /{{.*?}}/g;
 const PLURAL_SUFFIX_PATTERN = /_(zero|one|two|few|many|other)$/;
@@ -181,9 +180,7 @@ test.each(RIGHT_TO_LEFT_CODES)(
 
     const leftToRightEntries = entries.filter(
       ([key, text]) =>
-        !BRAND_KEYS.includes(key) &&
-        !text.startsWith(RIGHT_TO_LEFT_MARK) &&
-        getTextDirection(text) === 'ltr',
+        !BRAND_KEYS.includes(key) && getTextDirection(text) === 'ltr',
     );
     expect(leftToRightEntries).toEqual([]);
   },

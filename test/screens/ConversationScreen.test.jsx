@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { isolateText } from '../../src/i18n/bidi';
 import { DAY_MS } from '../../src/utils/durations';
 import { advanceTime, waitForMessageCount, waitUntil } from '../support';
 import { pressButton } from '../support/renderApp';
@@ -193,7 +194,9 @@ describe('message actions', () => {
   test('shows the SIM and its carrier in the details', async () => {
     await renderWithAction('Details');
 
-    expect(await screen.findByText('SIM 1 · Northstar')).toBeOnTheScreen();
+    expect(
+      await screen.findByText(`SIM 1 · ${isolateText('Northstar')}`),
+    ).toBeOnTheScreen();
   });
 
   test('restores a deleted message with Undo', async () => {

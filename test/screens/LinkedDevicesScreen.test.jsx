@@ -1,4 +1,5 @@
 import { fireEvent, waitFor } from '@testing-library/react-native';
+import { isolateText } from '../../src/i18n/bidi';
 import { HOUR_MS } from '../../src/utils/durations';
 import { advanceTime, createLinkedPair } from '../support';
 import { pressButton, renderApp } from '../support/renderApp';
@@ -12,7 +13,7 @@ async function renderDevices() {
 test("lists a device's name, platform, link date and activity", async () => {
   const { view } = await renderDevices();
 
-  expect(await view.findByText('iPhone 16')).toBeOnTheScreen();
+  expect(await view.findByText(isolateText('iPhone 16'))).toBeOnTheScreen();
   expect(view.getByText(/^iPhone · Linked \w{3} \d+/)).toBeOnTheScreen();
   expect(view.getByText('Active now')).toBeOnTheScreen();
 });

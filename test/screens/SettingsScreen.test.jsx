@@ -1,4 +1,5 @@
 import { fireEvent } from '@testing-library/react-native';
+import { isolateText } from '../../src/i18n/bidi';
 import {
   createLinkedPair,
   listMessages,
@@ -30,7 +31,7 @@ test('saves a trimmed device name', async () => {
 
   await renameDevice(view, '  Travel iPhone ');
 
-  await view.findByText('Travel iPhone');
+  await view.findByText(isolateText('Travel iPhone'));
   expect(getSettings().deviceName).toBe('Travel iPhone');
 });
 
