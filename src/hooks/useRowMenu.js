@@ -12,10 +12,12 @@ export default function useRowMenu(items) {
     },
     [haptics],
   );
-  return {
-    menuItem:
-      menuId === null ? undefined : items.find(({ id }) => id === menuId),
-    openMenu,
-    closeMenu: () => setMenuId(null),
-  };
+  const menuItem =
+    menuId === null ? undefined : items.find(({ id }) => id === menuId);
+
+  // The menu would otherwise reopen when a removed item returns to `items`.
+  if (menuId !== null && menuItem === undefined) {
+    setMenuId(null);
+  }
+  return { menuItem, openMenu, closeMenu: () => setMenuId(null) };
 }

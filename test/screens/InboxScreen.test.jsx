@@ -1,4 +1,9 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import * as snippetModule from '../../src/components/ConversationSnippet';
 import { MINUTE_MS } from '../../src/utils/durations';
 import { advanceTime, waitUntil } from '../support';
@@ -142,6 +147,20 @@ describe('actions', () => {
     await pressButton(screen, 'Undo');
 
     expect(await findRow(AMINA.name)).toBeOnTheScreen();
+  });
+
+  test('does not reopen the menu of a row that left the list and returned', async () => {
+    const pair = await renderInboxWithRow();
+    await receiveSms(pair, { address: LUIS.address });
+    fireEvent(await findRow(AMINA.name), 'longPress');
+    await screen.findByText('Pin');
+    await pair.receiver.messages.deleteConversation(AMINA.address);
+    await waitUntil(() => screen.queryByText('Pin') === null);
+
+    await receiveSms(pair, { body: 'Again' });
+
+    await screen.findByText('Again');
+    expect(screen.queryByText('Pin')).toBeNull();
   });
 });
 
