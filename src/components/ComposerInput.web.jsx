@@ -20,7 +20,8 @@ function fitHeightToText(textarea) {
   parentElement.style.minHeight = `${parentElement.offsetHeight}px`;
   textarea.style.height = 'auto';
   if (textarea.value !== '') {
-    textarea.style.height = `${textarea.scrollHeight}px`;
+    const borderHeight = textarea.offsetHeight - textarea.clientHeight;
+    textarea.style.height = `${textarea.scrollHeight + borderHeight}px`;
   }
   parentElement.style.minHeight = '';
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Divider, Text, useTheme } from 'react-native-paper';
 import QRCode from 'react-native-qrcode-svg';
 import useCopyText from '../hooks/useCopyText';
@@ -12,12 +12,20 @@ import SecondaryText from './SecondaryText';
 import TonalCard from './TonalCard';
 
 const QR_SIZE = 205;
+const MAX_SHORT_CODE_FONT_SIZE = 18;
+
+/** A short code fits on one line at this ratio of font size to window width. */
+const SHORT_CODE_FONT_RATIO = 0.045;
 
 /** @param {{ linking: import('../types/SharerTypes').LinkingState }} props */
 export default function LinkCodePanel({ linking, onRefresh }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const copyText = useCopyText();
+  const fontSize = Math.min(
+    useWindowDimensions().width * SHORT_CODE_FONT_RATIO,
+    MAX_SHORT_CODE_FONT_SIZE,
+  );
   return (
     <View style={styles.panel}>
       <Text
@@ -55,7 +63,10 @@ export default function LinkCodePanel({ linking, onRefresh }) {
           <SecondaryText variant="bodySmall">
             {t('showCode.shortCode')}
           </SecondaryText>
-          <CodeGroups code={linking.shortCode} style={styles.shortCode} />
+          <CodeGroups
+            code={linking.shortCode}
+            style={[styles.shortCode, { fontSize }]}
+          />
         </View>
         <Divider />
         <View style={styles.fullCodeRow}>
@@ -102,7 +113,7 @@ const styles = StyleSheet.create({
   },
   card: { gap: 10, padding: 16 },
   code: { gap: 4 },
-  shortCode: { fontSize: 18, lineHeight: 26, fontWeight: '700' },
+  shortCode: { lineHeight: 26, fontWeight: '700' },
   fullCodeRow: { flexDirection: 'row', alignItems: 'center', marginEnd: -8 },
   fullCode: { fontSize: 12, lineHeight: 17 },
   warning: {

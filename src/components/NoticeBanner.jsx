@@ -7,7 +7,7 @@ import AppIcon from './AppIcon';
 import AppIconButton from './AppIconButton';
 
 /**
- * A condition that lasts, with an optional action and dismiss button.
+ * An inline alert. `onAction` and `onDismiss` each add a button.
  *
  * @param {object} props
  * @param {'warning' | 'error' | 'info'} [props.tone]
@@ -26,20 +26,20 @@ export default function NoticeBanner({
   const { background, foreground } = getToneColors(useTheme(), tone);
   return (
     <View style={[styles.banner, { backgroundColor: background }, style]}>
-      <View style={styles.content}>
-        <View accessible role="alert" aria-live="polite" style={styles.message}>
-          <AppIcon name={icon} color={foreground} />
-          <View style={styles.text}>
-            {title && (
-              <Text variant="titleSmall" style={{ color: foreground }}>
-                {title}
-              </Text>
-            )}
-            <Text variant="bodyMedium" style={{ color: foreground }}>
-              {text}
+      <View accessible role="alert" aria-live="polite" style={styles.message}>
+        <AppIcon name={icon} color={foreground} />
+        <View style={styles.text}>
+          {title && (
+            <Text variant="titleSmall" style={{ color: foreground }}>
+              {title}
             </Text>
-          </View>
+          )}
+          <Text variant="bodyMedium" style={{ color: foreground }}>
+            {text}
+          </Text>
         </View>
+      </View>
+      <View style={styles.buttons}>
         {onAction && (
           <AppButton
             mode="text"
@@ -49,35 +49,30 @@ export default function NoticeBanner({
             style={styles.action}
           />
         )}
+        {onDismiss && (
+          <AppIconButton
+            icon="close"
+            label={t('common.dismiss')}
+            color={foreground}
+            onPress={onDismiss}
+          />
+        )}
       </View>
-      {onDismiss && (
-        <AppIconButton
-          icon="close"
-          label={t('common.dismiss')}
-          color={foreground}
-          onPress={onDismiss}
-        />
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // The buttons move under the message when they do not fit beside it.
   banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: RADIUS.card,
-    paddingStart: 16,
-    paddingEnd: 4,
-    paddingVertical: 2,
-  },
-  // The action moves under the message when both do not fit on one line.
-  content: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
+    borderRadius: RADIUS.card,
+    paddingStart: 16,
+    paddingEnd: 4,
+    paddingVertical: 2,
   },
   message: {
     flexGrow: 1,
@@ -87,5 +82,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   text: { flex: 1, padding: 12 },
-  action: { marginVertical: -4 },
+  buttons: { maxWidth: '100%', flexDirection: 'row', marginVertical: -4 },
+  action: { flexShrink: 1 },
 });

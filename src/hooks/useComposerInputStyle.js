@@ -2,7 +2,10 @@ import { useWindowDimensions } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { MIN_TOUCH_SIZE } from '../theme';
 
-const VERTICAL_PADDING = 12;
+const VERTICAL_INSET = 12;
+
+/** This part of the inset is a border, because scrolled text shows in padding. */
+const BORDER_WIDTH = 8;
 
 /** Leaves room for the keyboard and a message on a short window. */
 const MAX_WINDOW_FRACTION = 0.3;
@@ -17,13 +20,16 @@ export default function useComposerInputStyle(maxLineCount) {
     minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
     maxHeight: Math.min(
-      maxLineCount * lineHeight * fontScale + 2 * VERTICAL_PADDING,
+      maxLineCount * lineHeight * fontScale + 2 * VERTICAL_INSET,
       height * MAX_WINDOW_FRACTION,
     ),
     paddingHorizontal: 0,
     // iOS ignores `paddingVertical` on a multiline field.
-    paddingTop: VERTICAL_PADDING,
-    paddingBottom: VERTICAL_PADDING,
+    paddingTop: VERTICAL_INSET - BORDER_WIDTH,
+    paddingBottom: VERTICAL_INSET - BORDER_WIDTH,
+    borderTopWidth: BORDER_WIDTH,
+    borderBottomWidth: BORDER_WIDTH,
+    borderColor: 'transparent',
     color: colors.onSurface,
     fontFamily,
     fontSize,
