@@ -1,5 +1,5 @@
-// Everything that a browser's first screen can do without. It is one chunk
-// because Expo loads a module that two chunks share with the first bundle.
+// The modules that a browser's first screen does not need. They are one chunk,
+// because Expo adds any module that two chunks share to the first download.
 export * from './runtime/roles';
 export * as messagingScreens from './screens/messagingScreens';
 export * as sharerScreens from './screens/sharerScreens';

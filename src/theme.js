@@ -19,7 +19,7 @@ const WEB_FONT_FAMILY =
 /** Nastaliq script stacks letters and is clipped at Material's line heights. */
 const URDU_LINE_HEIGHT_RATIO = 1.9;
 
-/** Material tones 90 and 10 of eight hues. They are equal in light and dark. */
+/** A pale and a dark tone of eight hues, the same in both colour schemes. */
 const ACCENTS = {
   blue: { background: '#D9E2FF', foreground: '#001945' },
   green: { background: '#B8F0D3', foreground: '#00391F' },

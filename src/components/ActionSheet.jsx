@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import AppIconButton from './AppIconButton';
 import Backdrop from './Backdrop';
 import ModalLayer from './ModalLayer';
 import SheetPanel from './SheetPanel';
+import Subheading from './Subheading';
 
 /**
  * A bottom sheet as tall as its `children`, which are usually `ListRow`
@@ -21,14 +21,12 @@ export default function ActionSheet({ isOpen, onClose, title, children }) {
       <Backdrop onPress={onClose} />
       <SheetPanel onClose={onClose}>
         <View style={styles.header}>
-          <Text
-            role="heading"
-            aria-level={2}
+          <Subheading
             variant="titleLarge"
             numberOfLines={2}
             style={styles.title}>
             {title}
-          </Text>
+          </Subheading>
           <AppIconButton
             icon="close"
             label={t('common.close')}

@@ -1,12 +1,15 @@
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS } from '../theme';
+import AppButton from './AppButton';
 import Backdrop from './Backdrop';
 import KeyboardAvoider from './KeyboardAvoider';
 import ModalLayer from './ModalLayer';
+import Subheading from './Subheading';
 
-/** A Material dialog, open while it is mounted. `actions` are its buttons. */
+/** A Material dialog, open while it is mounted. `actions` replace its Close button. */
 export default function AppDialog({
   title,
   actions,
@@ -14,6 +17,7 @@ export default function AppDialog({
   onClose,
   children,
 }) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
@@ -34,16 +38,20 @@ export default function AppDialog({
             <ScrollView
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}>
-              <Text
-                role="heading"
-                aria-level={2}
-                variant="headlineSmall"
-                style={styles.title}>
+              <Subheading variant="headlineSmall" style={styles.title}>
                 {title}
-              </Text>
+              </Subheading>
               <View style={styles.content}>{children}</View>
             </ScrollView>
-            <View style={styles.actions}>{actions}</View>
+            <View style={styles.actions}>
+              {actions ?? (
+                <AppButton
+                  mode="text"
+                  label={t('common.close')}
+                  onPress={onClose}
+                />
+              )}
+            </View>
           </View>
         </View>
       </KeyboardAvoider>

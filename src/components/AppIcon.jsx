@@ -4,21 +4,16 @@ import { useTheme } from 'react-native-paper';
 
 const DIRECTIONAL_ICON_NAMES = new Set([
   'arrow-left',
-  'arrow-right',
-  'chevron-left',
   'chevron-right',
-  'open-in-new',
-  'reply',
   'send',
   'send-outline',
-  'undo',
 ]);
 
 /**
  * A Material icon, mirrored in right-to-left layouts if it has a direction.
  * Screen readers skip it unless it has a `label`.
  */
-export default function AppIcon({ name, size = 24, color, label, style }) {
+export default function AppIcon({ name, size = 24, color, label }) {
   const theme = useTheme();
   const isMirrored =
     theme.direction === 'rtl' && DIRECTIONAL_ICON_NAMES.has(name);
@@ -28,11 +23,7 @@ export default function AppIcon({ name, size = 24, color, label, style }) {
   return (
     <View
       {...accessibilityProps}
-      style={[
-        { width: size, height: size },
-        isMirrored && styles.mirrored,
-        style,
-      ]}>
+      style={[{ width: size, height: size }, isMirrored && styles.mirrored]}>
       <MaterialCommunityIcons
         name={name}
         size={size}

@@ -4,14 +4,14 @@ import { MIN_TOUCH_SIZE } from '../theme';
 import AppIcon from './AppIcon';
 
 /** A round icon button with a full-size touch target. Screen readers read `label`. */
-export default function AppIconButton({ icon, label, color, onPress, style }) {
+export default function AppIconButton({ icon, label, color, onPress }) {
   return (
     <TouchableRipple
       borderless
       role="button"
       aria-label={label}
       onPress={() => onPress()}
-      style={[styles.button, style]}>
+      style={styles.button}>
       <AppIcon name={icon} color={color} />
     </TouchableRipple>
   );

@@ -11,7 +11,7 @@ function countArchived({ conversations }) {
   return conversations.filter(({ isArchived }) => isArchived).length;
 }
 
-/** The way to the archive, shown while it holds any conversation. */
+/** Opens the archive. Renders nothing while no conversation is archived. */
 export default function ArchiveLink() {
   const { t } = useTranslation();
   const { colors } = useTheme();

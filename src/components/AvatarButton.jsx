@@ -11,7 +11,8 @@ export default function AvatarButton({
   children,
   ...buttonProps
 }) {
-  // Suspended by `ListActivity`, the button would miss the end of a hover.
+  // While `ListActivity` hides a list, its buttons get no pointer-leave event
+  // and would stay hovered. Hiding runs this cleanup, which remounts the button.
   const [mountCount, setMountCount] = useState(0);
   useEffect(() => () => setMountCount(count => count + 1), []);
   return (

@@ -8,7 +8,7 @@ export default function Backdrop({ onPress }) {
     <View
       aria-hidden
       onStartShouldSetResponder={() => true}
-      onResponderRelease={() => onPress?.()}
+      onResponderRelease={onPress}
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
     />
   );

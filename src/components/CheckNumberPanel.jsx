@@ -4,6 +4,7 @@ import { Text, useTheme } from 'react-native-paper';
 import DirectionView from './DirectionView';
 import LinkIllustration from './LinkIllustration';
 import SecondaryText from './SecondaryText';
+import Subheading from './Subheading';
 import TonalCard from './TonalCard';
 
 /** The four digits that both devices show. `platform` is the receiver's. */
@@ -20,14 +21,12 @@ export default function CheckNumberPanel({
   return (
     <View style={styles.panel}>
       <LinkIllustration platform={platform} />
-      <Text
-        role="heading"
-        aria-level={2}
+      <Subheading
         aria-live="polite"
         variant="headlineSmall"
         style={styles.text}>
         {title}
-      </Text>
+      </Subheading>
       <DirectionView
         direction="ltr"
         accessible

@@ -5,7 +5,7 @@ import { getSendNotice } from '../utils/phoneNotices';
 import { MAX_SEGMENT_COUNT } from '../utils/segments';
 import NoticeBanner from './NoticeBanner';
 
-/** The one thing that most stands in the way of sending, if anything does. */
+/** A banner for the most serious condition that blocks or delays sending, if any. */
 export default function ComposerNotice({ errorCode, isTooLong, simChoice }) {
   const { t } = useTranslation();
   const isOffline = useRuntimeState(state => state.isOffline);

@@ -4,14 +4,13 @@ import AppButton from './AppButton';
 import AppDialog from './AppDialog';
 import SecondaryText from './SecondaryText';
 
-/** Asks before an action. Confirming calls `onClose` and then `onConfirm`. */
+/** Asks before a destructive action. Confirming calls `onClose` and then `onConfirm`. */
 export default function ConfirmDialog({
   isOpen,
   title,
   body,
   confirmLabel,
   cancelLabel,
-  isDestructive = true,
   onConfirm,
   onClose,
 }) {
@@ -40,7 +39,7 @@ export default function ConfirmDialog({
           <AppButton
             mode="text"
             label={confirmLabel}
-            color={isDestructive ? colors.error : colors.primary}
+            color={colors.error}
             onPress={handleConfirm}
           />
         </>

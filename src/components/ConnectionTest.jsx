@@ -21,21 +21,21 @@ export default function ConnectionTest() {
   const receiver = useReceiver();
   const runAction = useAction();
   const isOffline = useRuntimeState(state => state.isOffline);
-  const [test, setTest] = useState(null);
-  const step = isOffline ? 'deviceOffline' : test?.step;
+  const [testState, setTestState] = useState(null);
+  const step = isOffline ? 'deviceOffline' : testState?.step;
 
   async function runTest() {
-    setTest({ step: 'running' });
+    setTestState({ step: 'running' });
     const hasResult = await runAction(async () => {
       const roundTripMs = await receiver.testConnection();
-      setTest(
+      setTestState(
         roundTripMs === null
           ? { step: 'unanswered' }
           : { step: 'answered', roundTripMs: Math.round(roundTripMs) },
       );
     });
     if (!hasResult) {
-      setTest(null);
+      setTestState(null);
     }
   }
 
@@ -54,7 +54,9 @@ export default function ConnectionTest() {
           <Text
             variant="bodyMedium"
             style={[styles.text, { color: colors[COLOR_BY_STEP[step]] }]}>
-            {t(`simPhone.test.${step}`, { roundTripMs: test?.roundTripMs })}
+            {t(`simPhone.test.${step}`, {
+              roundTripMs: testState?.roundTripMs,
+            })}
           </Text>
         )}
       </View>

@@ -4,7 +4,7 @@ import { Text, useTheme } from 'react-native-paper';
 import { collapseWhitespace } from '../utils/textRanges';
 import DirectionalText from './DirectionalText';
 
-/** A new text outranks a draft, and a draft outranks a failure. */
+/** In order of priority: an unread text, a draft, a failure, the last message. */
 function describeSnippet({ draft, lastMessage, unreadCount }, t) {
   if (draft !== '' && unreadCount === 0) {
     return { label: t('inbox.draftLabel'), labelColor: 'primary', text: draft };

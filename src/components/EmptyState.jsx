@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import IconTile from './IconTile';
 import SecondaryText from './SecondaryText';
+import Subheading from './Subheading';
 
 /** A centred explanation that replaces a screen's content. `children` are its actions. */
 export default function EmptyState({
@@ -16,13 +16,9 @@ export default function EmptyState({
     <View style={[styles.container, style]}>
       <IconTile icon={icon} tone={tone} size={104} style={styles.icon} />
       {title && (
-        <Text
-          role="heading"
-          aria-level={2}
-          variant="titleLarge"
-          style={styles.text}>
+        <Subheading variant="titleLarge" style={styles.text}>
           {title}
-        </Text>
+        </Subheading>
       )}
       {body && (
         <SecondaryText variant="bodyLarge" style={styles.text}>

@@ -37,7 +37,7 @@ function InboxHeader() {
       />
       <AppIconButton
         icon="cog-outline"
-        label={t('inbox.settings')}
+        label={t('settings.title')}
         onPress={() => openFromInbox('Settings')}
       />
     </>
@@ -64,6 +64,7 @@ function InboxHeader() {
               text={name}
             />
             <ReachabilityLine
+              reachability={reachability}
               variant="bodySmall"
               numberOfLines={1}
               maxFontSizeMultiplier={1.5}>

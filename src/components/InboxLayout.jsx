@@ -6,7 +6,8 @@ import InboxPane from './InboxPane';
 
 /**
  * The navigator's `layout`. On a wide window it keeps the Inbox mounted beside
- * the stack, so that opening a conversation never disturbs the list.
+ * the stack, so that opening a conversation keeps the list's scroll position.
+ * A phone uses it in every stage, also in those without an Inbox route.
  */
 export default function InboxLayout({ state, children }) {
   const { colors } = useTheme();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Divider, Text, useTheme } from 'react-native-paper';
+import { Divider, useTheme } from 'react-native-paper';
 import QRCode from 'react-native-qrcode-svg';
 import useCopyText from '../hooks/useCopyText';
 import { RADIUS } from '../theme';
@@ -9,6 +9,7 @@ import AppIconButton from './AppIconButton';
 import CodeCountdown from './CodeCountdown';
 import CodeGroups from './CodeGroups';
 import SecondaryText from './SecondaryText';
+import Subheading from './Subheading';
 import TonalCard from './TonalCard';
 
 const QR_SIZE = 205;
@@ -28,13 +29,9 @@ export default function LinkCodePanel({ linking, onRefresh }) {
   );
   return (
     <View style={styles.panel}>
-      <Text
-        role="heading"
-        aria-level={2}
-        variant="titleMedium"
-        style={styles.heading}>
+      <Subheading variant="titleMedium" style={styles.heading}>
         {t('showCode.scan')}
-      </Text>
+      </Subheading>
       <View
         accessible
         role="img"

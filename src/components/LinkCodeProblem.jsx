@@ -8,7 +8,7 @@ const DEFAULT_APPEARANCE = {
   actionKey: 'common.tryAgain',
 };
 
-const APPEARANCES_BY_REASON = {
+const APPEARANCE_BY_REASON = {
   locked: {
     icon: 'lock-outline',
     tone: 'primary',
@@ -46,22 +46,22 @@ const APPEARANCES_BY_REASON = {
   },
 };
 
-/** Says why the sharer shows no code, with the one action that leads on. */
+/** Replaces the link code with the explanation of `reason` and one button. */
 export default function LinkCodeProblem({ reason, onAction }) {
   const { t } = useTranslation();
   const { icon, tone, actionKey } =
-    APPEARANCES_BY_REASON[reason] ?? DEFAULT_APPEARANCE;
-  const translate = part =>
+    APPEARANCE_BY_REASON[reason] ?? DEFAULT_APPEARANCE;
+  const translateField = field =>
     t([
-      `showCode.problems.${reason}.${part}`,
-      `showCode.problems.unknown.${part}`,
+      `showCode.problems.${reason}.${field}`,
+      `showCode.problems.unknown.${field}`,
     ]);
   return (
     <EmptyState
       icon={icon}
       tone={tone}
-      title={translate('title')}
-      body={translate('body')}>
+      title={translateField('title')}
+      body={translateField('body')}>
       <AppButton label={t(actionKey)} onPress={onAction} />
     </EmptyState>
   );

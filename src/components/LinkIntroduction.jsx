@@ -5,7 +5,7 @@ import LinkIllustration from './LinkIllustration';
 import NumberedSteps from './NumberedSteps';
 import SecondaryText from './SecondaryText';
 
-/** The browser's welcome: an illustration, a headline and numbered `steps`. */
+/** The top of a browser's first screen: an illustration, `title` and numbered `steps`. */
 export default function LinkIntroduction({ platform, title, body, steps }) {
   const isWide = useIsWide();
   const alignmentStyle = !isWide && styles.centered;

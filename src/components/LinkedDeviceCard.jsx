@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import useAction from '../hooks/useAction';
 import useCurrentTime from '../hooks/useCurrentTime';
@@ -13,6 +13,7 @@ import AppButton from './AppButton';
 import ConfirmDialog from './ConfirmDialog';
 import ListRow from './ListRow';
 import PlatformTile from './PlatformTile';
+import ReachabilityLine from './ReachabilityLine';
 import SecondaryText from './SecondaryText';
 import TonalCard from './TonalCard';
 
@@ -59,12 +60,9 @@ export default function LinkedDeviceCard({ device }) {
       );
     }
     return (
-      <View style={styles.status}>
-        <View style={[styles.dot, { backgroundColor: colors.success }]} />
-        <SecondaryText style={styles.statusText}>
-          {t('linkedDevices.activeNow')}
-        </SecondaryText>
-      </View>
+      <ReachabilityLine reachability="online">
+        {t('linkedDevices.activeNow')}
+      </ReachabilityLine>
     );
   }
 
@@ -112,9 +110,6 @@ export default function LinkedDeviceCard({ device }) {
 }
 
 const styles = StyleSheet.create({
-  status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  statusText: { flexShrink: 1 },
-  dot: { width: 8, height: 8, borderRadius: 4 },
   stackedAction: { alignSelf: 'flex-end', marginTop: -12, marginEnd: 8 },
   trailingAction: { maxWidth: '40%', marginHorizontal: -8 },
 });

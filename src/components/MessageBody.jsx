@@ -12,8 +12,8 @@ import DirectionView from './DirectionView';
 import WebLink from './WebLink';
 
 /**
- * The text of a bubble, in its own direction. On a phone a long press opens the
- * menu, whose "Select text" takes the place of selecting in the bubble.
+ * The text of a bubble, in its own direction. It is selectable only in a
+ * browser: on a phone, a long press opens the menu, which has "Select text".
  */
 export default function MessageBody({ message, color, onOpenMenu }) {
   const { t } = useTranslation();

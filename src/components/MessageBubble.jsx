@@ -32,7 +32,7 @@ export default function MessageBubble({
     isHighlighted,
   );
   const isOutbound = message.direction === 'out';
-  // The bubble is no control of its own, so its links and chip stay reachable.
+  // `accessible` would hide the links and the chip from a screen reader.
   return (
     <Pressable
       accessible={false}

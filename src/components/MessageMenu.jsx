@@ -6,7 +6,6 @@ import useIsBrowser from '../hooks/useIsBrowser';
 import useReceiver from '../hooks/useReceiver';
 import useUndoToast from '../hooks/useUndoToast';
 import ActionMenu from './ActionMenu';
-import AppButton from './AppButton';
 import AppDialog from './AppDialog';
 import MessageDetails from './MessageDetails';
 import SelectableText from './SelectableText';
@@ -31,14 +30,7 @@ export default function MessageMenu({ message, onClose }) {
     return (
       <AppDialog
         title={t(`message.actions.${dialog.name}`)}
-        onClose={closeDialog}
-        actions={
-          <AppButton
-            mode="text"
-            label={t('common.close')}
-            onPress={closeDialog}
-          />
-        }>
+        onClose={closeDialog}>
         {dialog.name === 'details' ? (
           <MessageDetails message={dialog.message} />
         ) : (
@@ -67,7 +59,7 @@ export default function MessageMenu({ message, onClose }) {
       title: t('message.actions.details'),
       onPress: () => setDialog({ name: 'details', message }),
     },
-    // A queued reply can't be recalled, so it would be sent all the same.
+    // Deleting a queued reply would not stop the sharer from sending it.
     message.status !== 'queued' && {
       icon: 'delete-outline',
       title: t('message.actions.delete'),

@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from 'react-native-paper';
-import useServices from '../hooks/useServices';
+import useIsBrowser from '../hooks/useIsBrowser';
 import useUnreadCount from '../hooks/useUnreadCount';
 
 /** Browsers keep URLs and titles in their history, so neither holds a name or a number. */
@@ -38,7 +38,7 @@ function createNavigationTheme({ colors, dark }) {
 export default function NavigationRoot({ children }) {
   const { t } = useTranslation();
   const theme = useTheme();
-  const { device } = useServices();
+  const isBrowser = useIsBrowser();
   const unreadCount = useUnreadCount();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const title =
@@ -49,7 +49,7 @@ export default function NavigationRoot({ children }) {
     <NavigationContainer
       theme={navigationTheme}
       direction={theme.direction}
-      linking={device.platform === 'web' ? WEB_LINKING : undefined}
+      linking={isBrowser ? WEB_LINKING : undefined}
       documentTitle={{ formatter: () => title }}>
       {children}
     </NavigationContainer>

@@ -20,7 +20,7 @@ function getDisplayState(permissionStatus, platform) {
   return 'off';
 }
 
-/** The receiver's notification permission, with the way to grant it. */
+/** The receiver's notification permission, with a button to grant it. */
 export default function NotificationPermissionRow() {
   const { t } = useTranslation();
   const { colors } = useTheme();

@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
 /** @param {{ steps: string[] }} props */
-export default function NumberedSteps({ steps, style }) {
+export default function NumberedSteps({ steps }) {
   const { colors } = useTheme();
   return (
-    <View role="list" style={[styles.list, style]}>
+    <View role="list" style={styles.list}>
       {steps.map((step, index) => (
         <View key={step} accessible role="listitem" style={styles.step}>
           <View

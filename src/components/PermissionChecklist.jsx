@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Text } from 'react-native-paper';
 import { PERMISSION_STEPS } from '../utils/permissionSteps';
 import PermissionCard from './PermissionCard';
 import SecondaryText from './SecondaryText';
+import Subheading from './Subheading';
 
 /** In a shorter window, scaled by font size, answered steps would push the current one out of view. */
 const MIN_FULL_LIST_HEIGHT = 720;
@@ -17,13 +17,9 @@ export default function PermissionChecklist({ currentStep, statuses }) {
     : PERMISSION_STEPS.length;
   return (
     <>
-      <Text
-        role="heading"
-        aria-level={2}
-        variant="headlineSmall"
-        style={styles.heading}>
+      <Subheading variant="headlineSmall" style={styles.heading}>
         {t('permissions.heading')}
-      </Text>
+      </Subheading>
       <SecondaryText style={styles.disclosure}>
         {t('permissions.disclosure')}
       </SecondaryText>

@@ -25,7 +25,7 @@ export default function PhoneSummary({ phone }) {
         text={phone.name ?? t('simPhone.defaultName')}
         style={styles.name}
       />
-      <ReachabilityLine>
+      <ReachabilityLine reachability={reachability}>
         {t(`simPhone.reachability.${reachability}`)}
       </ReachabilityLine>
       {phone.lastSeenAt !== null && (

@@ -1,7 +1,7 @@
 import { useTheme } from 'react-native-paper';
 import IconTile from './IconTile';
 
-const TILES_BY_PLATFORM = {
+const TILE_BY_PLATFORM = {
   web: { icon: 'laptop', accentName: 'green' },
   ios: { icon: 'cellphone', accentName: 'violet' },
   android: { icon: 'cellphone', accentName: 'cyan' },
@@ -9,6 +9,6 @@ const TILES_BY_PLATFORM = {
 
 export default function PlatformTile({ platform, size }) {
   const { accents } = useTheme();
-  const { icon, accentName } = TILES_BY_PLATFORM[platform];
+  const { icon, accentName } = TILE_BY_PLATFORM[platform];
   return <IconTile icon={icon} size={size} colors={accents[accentName]} />;
 }

@@ -1,17 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import useReachability from '../hooks/useReachability';
 import SecondaryText from './SecondaryText';
 
-/** The SIM phone's online dot, followed by the text in `children`. */
-export default function ReachabilityLine(textProps) {
+/** A dot in the colour of `reachability`, followed by the text in `children`. */
+export default function ReachabilityLine({ reachability, ...textProps }) {
   const { colors } = useTheme();
   const backgroundColor = {
     online: colors.success,
     offline: colors.error,
     checking: colors.outline,
     unknown: colors.outline,
-  }[useReachability()];
+  }[reachability];
   return (
     <View style={styles.line}>
       <View style={[styles.dot, { backgroundColor }]} />

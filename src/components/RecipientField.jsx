@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useTheme } from 'react-native-paper';
 import useIsBrowser from '../hooks/useIsBrowser';
-import useIsRtl from '../hooks/useIsRtl';
 import { getTextDirection } from '../i18n/bidi';
 import AppIconButton from './AppIconButton';
 import TextField from './TextField';
@@ -10,7 +10,7 @@ import TextField from './TextField';
 export default function RecipientField({ value, ...fieldProps }) {
   const { t } = useTranslation();
   const isBrowser = useIsBrowser();
-  const isRtl = useIsRtl();
+  const isRtl = useTheme().direction === 'rtl';
   const [isDialPad, setIsDialPad] = useState(false);
   return (
     <TextField

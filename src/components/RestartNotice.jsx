@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import useAction from '../hooks/useAction';
 import useLanguage from '../hooks/useLanguage';
 import useServices from '../hooks/useServices';
-import AppButton from './AppButton';
 import AppDialog from './AppDialog';
 import SecondaryText from './SecondaryText';
 
@@ -30,16 +29,7 @@ export default function RestartNotice() {
     return null;
   }
   return (
-    <AppDialog
-      title={t('language.restartTitle')}
-      onClose={closeDialog}
-      actions={
-        <AppButton
-          mode="text"
-          label={t('common.close')}
-          onPress={closeDialog}
-        />
-      }>
+    <AppDialog title={t('language.restartTitle')} onClose={closeDialog}>
       <SecondaryText>{t('language.restartBody')}</SecondaryText>
     </AppDialog>
   );

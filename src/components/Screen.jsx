@@ -16,6 +16,7 @@ import KeyboardScrollView from './KeyboardScrollView';
  * @param {boolean} [props.isScrollable] The body is padded, scrolls, and keeps a focused field visible.
  * @param {boolean} [props.isKeyboardAvoiding] A body that does not scroll shrinks above the keyboard.
  * @param {number | '100%'} [props.maxWidth]
+ * @param {object} [props.contentStyle] Applies to a scrollable body.
  */
 export default function Screen({
   header,
@@ -55,9 +56,7 @@ export default function Screen({
             {children}
           </KeyboardScrollView>
         ) : (
-          <View style={[styles.fill, columnStyle, contentStyle]}>
-            {children}
-          </View>
+          <View style={[styles.fill, columnStyle]}>{children}</View>
         )}
         {footer && (
           <View

@@ -1,16 +1,15 @@
 import { StyleSheet } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
+import Subheading from './Subheading';
 
 export default function SectionTitle({ style, children }) {
   const { colors } = useTheme();
   return (
-    <Text
-      role="heading"
-      aria-level={2}
+    <Subheading
       variant="titleSmall"
       style={[styles.title, { color: colors.primary }, style]}>
       {children}
-    </Text>
+    </Subheading>
   );
 }
 

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import ListRow from './ListRow';
 
-const THUMB_TRAVEL = 20;
+const THUMB_OFFSET = 20;
 const OFF_THUMB_SCALE = 2 / 3;
 const DURATION_MS = 150;
 
@@ -19,11 +19,11 @@ export default function SwitchRow({ isOn, onChange, ...rowProps }) {
     Animated.timing(position, {
       toValue: Number(isOn),
       duration: DURATION_MS * animation.scale,
-      useNativeDriver: true,
+      useNativeDriver: Platform.OS !== 'web',
     }).start();
   }, [position, isOn, animation.scale]);
 
-  const interpolate = outputRange =>
+  const interpolatePosition = outputRange =>
     position.interpolate({ inputRange: [0, 1], outputRange });
   const trackStyle = {
     backgroundColor: isOn ? colors.primary : colors.surfaceContainerHighest,
@@ -33,12 +33,12 @@ export default function SwitchRow({ isOn, onChange, ...rowProps }) {
     backgroundColor: isOn ? colors.onPrimary : colors.outline,
     transform: [
       {
-        translateX: interpolate([
+        translateX: interpolatePosition([
           0,
-          direction === 'rtl' ? -THUMB_TRAVEL : THUMB_TRAVEL,
+          direction === 'rtl' ? -THUMB_OFFSET : THUMB_OFFSET,
         ]),
       },
-      { scale: interpolate([OFF_THUMB_SCALE, 1]) },
+      { scale: interpolatePosition([OFF_THUMB_SCALE, 1]) },
     ],
   };
 

@@ -22,8 +22,6 @@ export default function TextField({
   trailing,
   style,
   inputStyle,
-  onFocus,
-  onBlur,
   ...inputProps
 }) {
   const theme = useTheme();
@@ -36,16 +34,6 @@ export default function TextField({
   const messageStyle = {
     color: hasError ? colors.error : colors.onSurfaceVariant,
   };
-
-  function handleFocus(event) {
-    setIsFocused(true);
-    onFocus?.(event);
-  }
-
-  function handleBlur(event) {
-    setIsFocused(false);
-    onBlur?.(event);
-  }
 
   return (
     <View style={[styles.field, style]}>
@@ -72,8 +60,8 @@ export default function TextField({
           cursorColor={colors.primary}
           placeholderTextColor={colors.onSurfaceVariant}
           {...inputProps}
-          onFocus={handleFocus}
-          onBlur={handleBlur}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           style={[
             styles.input,
             styles[textDirection],

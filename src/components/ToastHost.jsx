@@ -5,26 +5,30 @@ import ToastContext from '../ToastContext';
 import KeyboardAvoider from './KeyboardAvoider';
 import Toast from './Toast';
 
-/** A FAB and its margin. */
+/** The height of a FAB and its bottom margin. */
 const MIN_CLEARANCE = 72;
 
 /** Shows one toast at a time, above the keyboard and any bottom bar. */
 export default function ToastHost({ children }) {
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState(null);
-  const [barHeights, setBarHeights] = useState({});
+  const [barHeights, setBarHeights] = useState(() => new Map());
   const controls = useMemo(
     () => ({
       showToast: (text, action) => setToast({ text, ...action }),
       hideToast: () => setToast(null),
       setBarHeight: (barId, height) =>
-        setBarHeights(({ [barId]: previousHeight, ...otherHeights }) =>
-          height > 0 ? { ...otherHeights, [barId]: height } : otherHeights,
-        ),
+        setBarHeights(heights => new Map(heights).set(barId, height)),
+      removeBar: barId =>
+        setBarHeights(heights => {
+          const remainingHeights = new Map(heights);
+          remainingHeights.delete(barId);
+          return remainingHeights;
+        }),
     }),
     [],
   );
-  const clearance = Math.max(MIN_CLEARANCE, ...Object.values(barHeights));
+  const clearance = Math.max(MIN_CLEARANCE, ...barHeights.values());
 
   return (
     <ToastContext value={controls}>

@@ -32,6 +32,6 @@ export default function UnreadBadge({ count }) {
 
 const styles = StyleSheet.create({
   badge: { minWidth: 20, borderRadius: 20, paddingHorizontal: 6 },
-  count: { lineHeight: 20, letterSpacing: 0, textAlign: 'center' },
+  count: { lineHeight: 20, textAlign: 'center' },
   dot: { width: 12, height: 12, borderRadius: 6, marginHorizontal: 4 },
 });

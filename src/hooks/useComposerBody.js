@@ -2,12 +2,12 @@ import { useRef, useState } from 'react';
 import { getErrorCode } from '../utils/AppError';
 import useServices from './useServices';
 
-/** Holds a composer's text. `onBodyChange` is told of every change. */
+/** Holds a composer's text, and calls `onBodyChange` with each new value. */
 export default function useComposerBody(initialBody, onBodyChange) {
   const { logger } = useServices();
   const [body, setBody] = useState(initialBody);
   const [errorCode, setErrorCode] = useState(null);
-  // Two taps can arrive before a render, and the second must find no text.
+  // A second tap before the next render must read an empty body, so it is a ref.
   const latestBodyRef = useRef(initialBody);
 
   function changeBody(newBody) {

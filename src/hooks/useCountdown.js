@@ -12,13 +12,12 @@ export default function useCountdown(deadlineMonotonicMs) {
     function scheduleTick() {
       const remainingMs = deadlineMonotonicMs - clock.getMonotonicMs();
       if (remainingMs > 0) {
-        cancelTimer = clock.startTimer(
-          () => {
-            setMonotonicMs(clock.getMonotonicMs());
-            scheduleTick();
-          },
-          Math.ceil(remainingMs % SECOND_MS) || SECOND_MS,
-        );
+        // The result changes when `remainingMs` reaches a whole second.
+        const delayMs = Math.ceil(remainingMs % SECOND_MS) || SECOND_MS;
+        cancelTimer = clock.startTimer(() => {
+          setMonotonicMs(clock.getMonotonicMs());
+          scheduleTick();
+        }, delayMs);
       }
     }
     scheduleTick();

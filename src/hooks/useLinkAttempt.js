@@ -1,12 +1,10 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useRuntime from './useRuntime';
-import useServices from './useServices';
 
 /** Submits one link code at a time. `error` describes the last failure to the user. */
 export default function useLinkAttempt() {
   const { t } = useTranslation();
-  const { haptics } = useServices();
   const runtime = useRuntime();
   const [isLinking, setIsLinking] = useState(false);
   const [errorReason, setErrorReason] = useState(null);
@@ -23,7 +21,7 @@ export default function useLinkAttempt() {
     try {
       const receiver = await runtime.loadReceiver();
       await receiver.linkWithCode(text);
-      haptics.playSuccess();
+      runtime.services.haptics.playSuccess();
     } catch (linkError) {
       setErrorReason(linkError.reason ?? 'unknown');
     }
@@ -31,13 +29,13 @@ export default function useLinkAttempt() {
     setIsLinking(false);
   }
 
-  const translate = part =>
-    t([`linkErrors.${errorReason}.${part}`, `linkErrors.unknown.${part}`]);
+  const translateField = field =>
+    t([`linkErrors.${errorReason}.${field}`, `linkErrors.unknown.${field}`]);
   return {
     isLinking,
     error: errorReason && {
-      title: translate('title'),
-      hint: translate('hint'),
+      title: translateField('title'),
+      hint: translateField('hint'),
     },
     submitCode,
     setErrorReason,

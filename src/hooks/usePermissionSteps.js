@@ -9,14 +9,14 @@ const PERMISSION_NAMES = PERMISSION_STEPS.map(step => step.name);
 export default function usePermissionSteps(onComplete) {
   const runAction = useAction();
   const { statuses, requestPermission } = usePermissions(PERMISSION_NAMES);
-  const [skippedNames, setSkippedNames] = useState([]);
+  const [answeredNames, setAnsweredNames] = useState([]);
   const [isRequesting, setIsRequesting] = useState(false);
-  const currentStep = statuses && findCurrentStep(statuses, skippedNames);
+  const currentStep = statuses && findCurrentStep(statuses, answeredNames);
 
   async function finishStep() {
-    const finishedNames = [...skippedNames, currentStep.name];
-    setSkippedNames(finishedNames);
-    if (!findCurrentStep(statuses, finishedNames)) {
+    const newAnsweredNames = [...answeredNames, currentStep.name];
+    setAnsweredNames(newAnsweredNames);
+    if (!findCurrentStep(statuses, newAnsweredNames)) {
       await onComplete();
     }
   }

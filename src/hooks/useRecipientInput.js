@@ -12,14 +12,16 @@ import useRegionCode from './useRegionCode';
 export default function useRecipientInput() {
   const { t } = useTranslation();
   const regionCode = useRegionCode();
-  const [{ text, picked, errorKey }, setInput] = useState({ text: '' });
-  const recipient = picked ?? parseRecipient(text, regionCode);
+  const [{ text, pickedRecipient, errorKey }, setInput] = useState({
+    text: '',
+  });
+  const recipient = pickedRecipient ?? parseRecipient(text, regionCode);
 
   const pickRecipient = useCallback(
     suggestion =>
       setInput({
         text: suggestion.displayName ?? suggestion.address,
-        picked: suggestion,
+        pickedRecipient: suggestion,
       }),
     [],
   );
@@ -39,15 +41,15 @@ export default function useRecipientInput() {
 
   return {
     recipient,
-    isPicked: picked !== undefined,
+    isPicked: pickedRecipient !== undefined,
     pickRecipient,
     validateRecipient,
     fieldProps: {
       value: text,
       error: errorKey && t(errorKey),
       hint:
-        picked?.displayName &&
-        isolateLeftToRight(formatAddress(picked.address, regionCode)),
+        pickedRecipient?.displayName &&
+        isolateLeftToRight(formatAddress(pickedRecipient.address, regionCode)),
       onChangeText: newText => setInput({ text: newText }),
     },
   };

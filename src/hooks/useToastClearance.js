@@ -3,9 +3,9 @@ import ToastContext from '../ToastContext';
 
 /** Returns the `onLayout` handler of a bottom bar that toasts must not cover. */
 export default function useToastClearance() {
-  const { setBarHeight } = useContext(ToastContext);
+  const { setBarHeight, removeBar } = useContext(ToastContext);
   const barId = useId();
-  useEffect(() => () => setBarHeight(barId, 0), [barId, setBarHeight]);
+  useEffect(() => () => removeBar(barId), [barId, removeBar]);
   return useCallback(
     event => setBarHeight(barId, event.nativeEvent.layout.height),
     [barId, setBarHeight],

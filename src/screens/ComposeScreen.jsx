@@ -14,7 +14,7 @@ import useInboxState from '../hooks/useInboxState';
 import useReceiver from '../hooks/useReceiver';
 import useRecipientInput from '../hooks/useRecipientInput';
 
-/** Thousands of contacts are filtered between keystrokes, not during them. */
+/** Debounces the filtering of thousands of contacts, which would delay typing. */
 const SUGGESTION_DELAY_MS = 100;
 
 export default function ComposeScreen({ navigation }) {

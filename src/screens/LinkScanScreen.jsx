@@ -25,7 +25,7 @@ export default function LinkScanScreen({ navigation }) {
     navigation.popTo('LinkPaste', { cameraProblem });
   const isCameraGranted = useCamera(fallBackToPaste);
 
-  // A refused code stays in view, and must not be submitted with every frame.
+  // The scanner reports a rejected code again with every frame.
   function handleScan(text) {
     if (!isLinking && text !== lastTextRef.current) {
       lastTextRef.current = text;

@@ -7,7 +7,7 @@ import Screen from '../components/Screen';
 import useAction from '../hooks/useAction';
 import useRuntime from '../hooks/useRuntime';
 
-const ICONS_BY_STATUS = {
+const ICON_BY_STATUS = {
   load_failed: 'cloud-off-outline',
   storage_failed: 'database-alert-outline',
   key_missing: 'key-alert-outline',
@@ -22,7 +22,7 @@ export default function StartupErrorScreen({ status }) {
   return (
     <Screen isScrollable>
       <EmptyState
-        icon={ICONS_BY_STATUS[status]}
+        icon={ICON_BY_STATUS[status]}
         tone="warning"
         title={t(`appStatus.${status}.title`)}
         body={t(`appStatus.${status}.body`)}>

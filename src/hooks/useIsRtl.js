@@ -1,5 +1,0 @@
-import { useTheme } from 'react-native-paper';
-
-export default function useIsRtl() {
-  return useTheme().direction === 'rtl';
-}
