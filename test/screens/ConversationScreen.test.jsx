@@ -106,7 +106,7 @@ describe('reading', () => {
     expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/a');
   });
 
-  test('handles a long press on a link, which would otherwise open it', async () => {
+  test('opens the message menu on a long press of a link', async () => {
     await renderConversation({ sms: { body: 'https://example.com' } });
 
     act((await screen.findByRole('link')).props.onLongPress);

@@ -191,10 +191,12 @@ describe('archive', () => {
 });
 
 describe('notifications', () => {
-  const UNASKED = { receiverOptions: { permissionStatus: 'undetermined' } };
+  const UNDETERMINED_OPTIONS = {
+    receiverOptions: { permissionStatus: 'undetermined' },
+  };
 
   test('requests the permission from the empty Inbox', async () => {
-    const { receiverDevice } = await renderInbox(UNASKED);
+    const { receiverDevice } = await renderInbox(UNDETERMINED_OPTIONS);
 
     await pressButton(screen, 'Turn on notifications');
 
@@ -204,7 +206,7 @@ describe('notifications', () => {
   });
 
   test('stops asking once the prompt is dismissed', async () => {
-    await receiveSms(await renderInbox(UNASKED));
+    await receiveSms(await renderInbox(UNDETERMINED_OPTIONS));
 
     await pressButton(screen, 'Dismiss');
 

@@ -3,6 +3,7 @@ import { HOUR_MS } from '../../src/utils/durations';
 import { advanceTime } from '../support';
 import { pressButton } from '../support/renderApp';
 import {
+  PROBE_TIMEOUT_MS,
   renderInbox,
   revokePermission,
   setBattery,
@@ -115,7 +116,7 @@ describe('on the status screen', () => {
     await sharerDevice.killProcess();
 
     await pressButton(screen, 'Test connection');
-    receiverDevice.fakes.clock.advanceTime(10_000);
+    receiverDevice.fakes.clock.advanceTime(PROBE_TIMEOUT_MS);
 
     expect(await screen.findByText(/^No answer/)).toBeOnTheScreen();
   });

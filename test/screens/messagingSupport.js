@@ -5,6 +5,8 @@ import { pressButton, renderApp } from '../support/renderApp';
 export const AMINA = { name: 'Amina Khan', address: '+12025550119' };
 export const LUIS = { name: 'Luis Ortega', address: '+12025550163' };
 
+export const PROBE_TIMEOUT_MS = 10_000;
+
 /** Links a pair, mounts the receiver and waits for its Inbox. */
 export async function renderInbox(options) {
   const pair = await createLinkedPair({ contacts: [AMINA, LUIS], ...options });
@@ -73,6 +75,6 @@ export async function stopSimPhone({ sharerDevice, receiverDevice, receiver }) {
   await receiver.testConnection();
   await sharerDevice.killProcess();
   const result = receiver.testConnection();
-  receiverDevice.fakes.clock.advanceTime(10_000);
+  receiverDevice.fakes.clock.advanceTime(PROBE_TIMEOUT_MS);
   await result;
 }

@@ -7,8 +7,8 @@
  * @param {string} stateName Unique across all scenes.
  * @param {object} [options]
  * @param {object[]} [options.variants] From support/variants.js; `PHONE_VARIANTS` by default.
- * @param {() => Promise<void>} [options.prepareVariant] Shows again, in each
- *   variant, what would not last through all of them, such as a toast.
+ * @param {() => Promise<void>} [options.prepareVariant] Runs before each
+ *   variant's capture, to show a short-lived element such as a toast.
  */
 
 /** Each scene takes `{ openDevice, captureState }` and starts on fresh devices. */

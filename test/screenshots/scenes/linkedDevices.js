@@ -1,3 +1,4 @@
+const { DAY_MS, HOUR_MS } = require('../../../src/utils/durations');
 const { callFake, runCommand } = require('../../browser/support/devices');
 const {
   openLinkedPair,
@@ -5,13 +6,12 @@ const {
   setStoreState,
   waitForText,
 } = require('../support/actions');
-const { DAY_MS, HOUR_MS } = require('../support/history');
 const { MAIN_SCREEN } = require('../support/variants');
 
 const SAMPLE_DEVICES = [
   { name: 'Chrome on Mac', platform: 'web' },
   { name: 'Travel iPhone', platform: 'ios' },
-  { name: 'Galaxy A55', platform: 'android', isBroken: true },
+  { name: 'Galaxy S24+', platform: 'android', isBroken: true },
   { name: 'Firefox on the shared laptop at the office', platform: 'web' },
   { name: 'هاتف العمل', platform: 'android' },
 ];
@@ -86,6 +86,12 @@ async function showSharerProblems({ openDevice, captureState }) {
   await page.getByRole('switch').click();
   await waitForText(page, 'Sharing is paused');
   await captureState(page, 'devices-paused');
+
+  await callFake(page, 'network', 'setOnline', false);
+  await pressButton(page, /^Unlink/);
+  await pressButton(page, 'Unlink');
+  await waitForText(page, 'keeps its old texts');
+  await captureState(page, 'devices-unlink-pending');
 }
 
 module.exports = { showLinkedDevices, showSharerProblems };

@@ -1,3 +1,4 @@
+const { HOUR_MS } = require('../../../src/utils/durations');
 const { callFake, runCommand } = require('../../browser/support/devices');
 const { AMINA, getBubble, getRow } = require('../../browser/support/messaging');
 const {
@@ -6,7 +7,7 @@ const {
   setStoreState,
   waitForText,
 } = require('../support/actions');
-const { addSampleHistory, HOUR_MS } = require('../support/history');
+const { addSampleHistory } = require('../support/history');
 const { MAIN_SCREEN } = require('../support/variants');
 
 const CONNECTION_TEST_TIMEOUT_MS = 10_000;

@@ -1,3 +1,4 @@
+const { MINUTE_MS } = require('../../../src/utils/durations');
 const { callFake, runCommand } = require('../../browser/support/devices');
 const {
   PERMISSION_BUTTON_NAMES,
@@ -8,7 +9,6 @@ const {
   setStoreState,
   waitForText,
 } = require('../support/actions');
-const { MINUTE_MS } = require('../support/history');
 const { MAIN_SCREEN } = require('../support/variants');
 
 const CODE_HEADING = 'Scan this with your other device';

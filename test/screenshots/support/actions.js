@@ -24,7 +24,7 @@ function waitForText(page, text) {
 }
 
 /**
- * Merges `changes` into a store, for a state that no control of a fake causes.
+ * Merges `changes` into a store, to reach a state that the fakes can't cause.
  *
  * @param {'runtime' | 'sharer' | 'receiver' | 'notifier'} ownerName
  */

@@ -1,10 +1,7 @@
 const { randomUUID } = require('node:crypto');
+const { DAY_MS, HOUR_MS, MINUTE_MS } = require('../../../src/utils/durations');
 const { runCommand } = require('../../browser/support/devices');
 const { AMINA, DAD } = require('../../browser/support/messaging');
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 
 const LUIS_ADDRESS = '+12025550163';
 const PRIYA_ADDRESS = '+12025550171';
@@ -60,7 +57,7 @@ function waitForLastMessage(receiverPage, messageId) {
 
 /**
  * Relays one SMS per row, and stores it with the row's age and `Message` fields.
- * The emulator's clock can't move, so a past can't be built in any other way.
+ * The fields are overridden because the emulator's clock can't be set back.
  *
  * @param {Array<[ageMs: number, address: string, body: string, fields?: object]>} rows Oldest first.
  */
@@ -100,9 +97,6 @@ module.exports = {
   addHistory,
   addSampleHistory,
   createReplyFields,
-  DAY_MS,
-  HOUR_MS,
   LUIS_ADDRESS,
-  MINUTE_MS,
   updateConversation,
 };
