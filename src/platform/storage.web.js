@@ -1,3 +1,4 @@
+import { unwrap } from 'idb';
 import { createConnector, STORE_NAME } from './indexedDb.web';
 import { subscribeToEvents } from './events.web';
 
@@ -9,16 +10,17 @@ export function createStorageService() {
   const connectDatabase = createConnector(STORAGE_NAME);
   const channel = new BroadcastChannel(STORAGE_NAME);
 
-  /** Makes one request for each of `items`, all in one transaction. */
+  /**
+   * Makes one request for each of `items`, all in one transaction. The store is
+   * unwrapped, because a promise per request costs more than the request.
+   */
   async function runRequests(mode, items, makeRequest) {
     const transaction = (await connectDatabase()).transaction(STORE_NAME, mode);
-    const requests = items.map(item => makeRequest(transaction.store, item));
+    const store = unwrap(transaction.store);
+    const requests = items.map(item => makeRequest(store, item));
     transaction.commit();
-    const [results] = await Promise.all([
-      Promise.all(requests),
-      transaction.done,
-    ]);
-    return results;
+    await transaction.done;
+    return requests.map(request => request.result);
   }
 
   return {
