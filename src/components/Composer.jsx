@@ -1,4 +1,10 @@
-import { useDeferredValue, useImperativeHandle, useRef, useState } from 'react';
+import {
+  memo,
+  useDeferredValue,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -27,7 +33,7 @@ const MAX_SHORT_BODY_LENGTH = 40;
  * @param {() => boolean} [props.validateSend] Returns false to refuse a send.
  * @param {(reply: { body: string, simSlot: number }) => Promise<void>} props.onSend
  */
-export default function Composer({
+function Composer({
   ref,
   initialBody = '',
   preferredSlot,
@@ -52,6 +58,7 @@ export default function Composer({
   const isTooLong = exceedsSegmentLimit(body);
   const canSend = hasText && isSimPresent && !isTooLong;
   const deferredBody = useDeferredValue(body);
+  const hasSimPicker = sims.length > 1;
   const pillColors = {
     backgroundColor: colors.header,
     borderColor: isFocused ? colors.primary : colors.header,
@@ -77,7 +84,12 @@ export default function Composer({
         simChoice={simChoice}
       />
       <View style={styles.controls}>
-        <View style={[styles.pill, pillColors]}>
+        <View
+          style={[
+            styles.pill,
+            hasSimPicker && styles.pillWithPicker,
+            pillColors,
+          ]}>
           <ComposerInput
             ref={inputRef}
             aria-label={t('composer.label')}
@@ -92,7 +104,7 @@ export default function Composer({
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
           />
-          {sims.length > 1 && (
+          {hasSimPicker && (
             <SimPicker
               sims={sims}
               simSlot={simSlot}
@@ -110,6 +122,8 @@ export default function Composer({
   );
 }
 
+export default memo(Composer);
+
 const styles = StyleSheet.create({
   bar: { gap: 8, padding: 12, paddingTop: 4 },
   controls: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
@@ -120,9 +134,10 @@ const styles = StyleSheet.create({
     borderRadius: 26,
     borderWidth: 1,
     paddingStart: 18,
-    paddingEnd: 10,
+    paddingEnd: 18,
     paddingVertical: 1,
     gap: 8,
   },
+  pillWithPicker: { paddingEnd: 10 },
   sendColumn: { alignItems: 'center', gap: 4 },
 });

@@ -1,31 +1,38 @@
-import { useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import useRecipientLabels from '../hooks/useRecipientLabels';
 import AppIconButton from './AppIconButton';
-import ConversationMenu from './ConversationMenu';
 import DirectionalText from './DirectionalText';
 import RecipientAvatar from './RecipientAvatar';
 import ScreenHeader from './ScreenHeader';
 
-export default function ConversationHeader({ conversation, onBack, onLeave }) {
+/** Takes single fields of the conversation, so that a new message does not re-render it. */
+function ConversationHeader({
+  id,
+  address,
+  displayName,
+  lastInboundSlot,
+  onBack,
+  onOpenMenu,
+}) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { title, subtitle } = useRecipientLabels(conversation);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const recipient = { id, address, displayName, lastInboundSlot };
+  const { title, subtitle } = useRecipientLabels(recipient);
 
   const menuButton = (
     <AppIconButton
       icon="dots-vertical"
       label={t('conversation.optionsFor', { name: title })}
-      onPress={() => setIsMenuOpen(true)}
+      onPress={onOpenMenu}
     />
   );
 
   return (
     <ScreenHeader onBack={onBack} actions={menuButton}>
-      <RecipientAvatar recipient={conversation} size={40} />
+      <RecipientAvatar recipient={recipient} size={40} />
       <View style={styles.lines}>
         <DirectionalText
           role="heading"
@@ -44,16 +51,11 @@ export default function ConversationHeader({ conversation, onBack, onLeave }) {
           />
         )}
       </View>
-      {isMenuOpen && (
-        <ConversationMenu
-          conversation={conversation}
-          onLeave={onLeave}
-          onClose={() => setIsMenuOpen(false)}
-        />
-      )}
     </ScreenHeader>
   );
 }
+
+export default memo(ConversationHeader);
 
 const styles = StyleSheet.create({
   lines: { flex: 1 },

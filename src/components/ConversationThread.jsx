@@ -31,12 +31,15 @@ export default function ConversationThread({
   const [hasReplied, setHasReplied] = useState(false);
   useMarkRead(conversation);
 
-  async function sendReply({ body, simSlot }) {
-    await receiver.sendReply({ conversationId, address, body, simSlot });
-    flushDraft();
-    setHasReplied(true);
-    listRef.current?.jumpToNewest();
-  }
+  const sendReply = useCallback(
+    async ({ body, simSlot }) => {
+      await receiver.sendReply({ conversationId, address, body, simSlot });
+      flushDraft();
+      setHasReplied(true);
+      listRef.current?.jumpToNewest();
+    },
+    [receiver, conversationId, address, flushDraft],
+  );
 
   const retryReply = useCallback(
     ({ id, failureReason }) => {

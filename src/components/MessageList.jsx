@@ -1,13 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, useCallback, useImperativeHandle, useMemo } from 'react';
+import { memo, useCallback, useImperativeHandle } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useAction from '../hooks/useAction';
 import useDebouncedValue from '../hooks/useDebouncedValue';
 import useHasElapsed from '../hooks/useHasElapsed';
 import useRowMenu from '../hooks/useRowMenu';
+import useThreadRows from '../hooks/useThreadRows';
 import useThreadScroll from '../hooks/useThreadScroll';
-import { buildThreadRows } from '../utils/threadRows';
 import JumpButton from './JumpButton';
 import ListCell from './ListCell';
 import MessageMenu from './MessageMenu';
@@ -64,13 +64,9 @@ function MessageList({
   );
   const canLoadOlder = useHasElapsed(LAYOUT_DELAY_MS) && hasOlder;
   const { menuItem, openMenu, closeMenu } = useRowMenu(messages);
-  const rows = useMemo(
-    () => buildThreadRows(messages, firstUnreadMessageId),
-    [messages, firstUnreadMessageId],
-  );
+  const rows = useThreadRows(messages, firstUnreadMessageId);
   useImperativeHandle(ref, () => ({ jumpToNewest }));
 
-  // Spreading the row lets `memo` skip the rows whose values are unchanged.
   const renderRow = useCallback(
     ({ item }) => (
       <MessageRow

@@ -48,11 +48,14 @@ export default function useDraftSaver({ id, draft: initialDraft }) {
       typedDraftRef.current !== flushedDraftRef.current,
   );
 
-  function scheduleDraft(body) {
-    typedDraftRef.current = body.trim() === '' ? '' : body;
-    cancelTimerRef.current?.();
-    cancelTimerRef.current = clock.startTimer(flushDraft, DEBOUNCE_MS);
-  }
+  const scheduleDraft = useCallback(
+    body => {
+      typedDraftRef.current = body.trim() === '' ? '' : body;
+      cancelTimerRef.current?.();
+      cancelTimerRef.current = clock.startTimer(flushDraft, DEBOUNCE_MS);
+    },
+    [clock, flushDraft],
+  );
 
   return { scheduleDraft, flushDraft };
 }

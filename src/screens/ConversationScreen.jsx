@@ -1,7 +1,9 @@
 import { useNavigationState } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppButton from '../components/AppButton';
 import ConversationHeader from '../components/ConversationHeader';
+import ConversationMenu from '../components/ConversationMenu';
 import ConversationThread from '../components/ConversationThread';
 import ListSpinner from '../components/ListSpinner';
 import Screen from '../components/Screen';
@@ -20,12 +22,17 @@ export default function ConversationScreen({ route }) {
   const threadState = useThread(conversationKey, messageId);
   const conversation = threadState?.conversation;
   const onBack = isWide && isAboveInbox ? undefined : goBack;
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const openMenu = useCallback(() => setIsMenuOpen(true), []);
 
   const header = conversation ? (
     <ConversationHeader
-      conversation={conversation}
+      id={conversation.id}
+      address={conversation.address}
+      displayName={conversation.displayName}
+      lastInboundSlot={conversation.lastInboundSlot}
       onBack={onBack}
-      onLeave={goBack}
+      onOpenMenu={openMenu}
     />
   ) : (
     <ScreenHeader onBack={onBack} />
@@ -51,6 +58,13 @@ export default function ConversationScreen({ route }) {
           key={conversation.id}
           {...threadState}
           highlightedMessageId={messageId}
+        />
+      )}
+      {conversation && isMenuOpen && (
+        <ConversationMenu
+          conversation={conversation}
+          onLeave={goBack}
+          onClose={() => setIsMenuOpen(false)}
         />
       )}
     </Screen>
