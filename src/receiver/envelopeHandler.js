@@ -33,20 +33,24 @@ export function createEnvelopeHandler({
     }
   }
 
-  /** Keyed by envelope type, or by `kind` for the `status` type. */
-  const handlers = {
-    async sim_list(transaction, seq, payload) {
-      await phoneRecord.applyTopic(transaction, 'sims', seq, payload);
-      await activateLink(transaction);
-    },
-    pause: (transaction, seq, payload) =>
-      phoneRecord.applyTopic(transaction, 'pause', seq, payload),
+  const statusHandlersByKind = {
     issues: (transaction, seq, { issues }) =>
       phoneRecord.applyTopic(transaction, 'issues', seq, { issues }),
     contact_name: (transaction, _seq, { conversationId, displayName }) =>
       messages.setDisplayName(transaction, conversationId, displayName),
     contact_page: phoneRecord.applyContactPage,
     reply_status: applyReplyStatus,
+  };
+
+  const handlersByType = {
+    async sim_list(transaction, seq, payload) {
+      await phoneRecord.applyTopic(transaction, 'sims', seq, payload);
+      await activateLink(transaction);
+    },
+    pause: (transaction, seq, payload) =>
+      phoneRecord.applyTopic(transaction, 'pause', seq, payload),
+    status: (transaction, seq, payload) =>
+      statusHandlersByKind[payload.kind](transaction, seq, payload),
   };
 
   return async function applyEnvelopes(transaction, envelopes) {
@@ -56,7 +60,7 @@ export function createEnvelopeHandler({
     }
     for (const { type, seq, payload } of envelopes) {
       if (type !== 'sms_in') {
-        await handlers[payload.kind ?? type](transaction, seq, payload);
+        await handlersByType[type](transaction, seq, payload);
       }
     }
   };

@@ -1,3 +1,4 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import { getLinkErrorReason } from '../relay/linkErrors';
 import { HANDSHAKE_KEY_NAME, RECEIVER_LINK_KEY } from '../storage/keyNames';
 import { AppError } from '../utils/AppError';
@@ -15,6 +16,7 @@ export const UNKNOWN_PHONE = {
   sims: [],
   issues: [],
   contactRevision: 0,
+  isSyncing: true,
 };
 
 /**
@@ -23,9 +25,12 @@ export const UNKNOWN_PHONE = {
  *
  * @param {import('../types/RuntimeTypes').Core} core
  */
-export async function loadLinkManager(core, { store, ...sessionDependencies }) {
+export async function loadLinkManager(
+  core,
+  { store, messages, getPushToken, onMessagesReceived },
+) {
   const { database, scope, services } = core;
-  const linkRecord = createLinkRecord(core, sessionDependencies.messages);
+  const linkRecord = createLinkRecord(core, messages);
   const wipeTask = scope.createTask('wipe_link', linkRecord.wipeEndedLink);
   let record = NO_LINK;
   let session = null;
@@ -43,6 +48,14 @@ export async function loadLinkManager(core, { store, ...sessionDependencies }) {
     });
   }
 
+  function updatePhone(changes) {
+    const { phone } = store.getState();
+    const nextPhone = { ...phone, ...changes };
+    if (!shallow(phone, nextPhone)) {
+      store.setState({ phone: nextPhone });
+    }
+  }
+
   function endLinkWithRetries({ channelId }, endReason) {
     endTask = scope.createTask('end_link', () =>
       linkRecord.endLink(channelId, endReason),
@@ -52,10 +65,11 @@ export async function loadLinkManager(core, { store, ...sessionDependencies }) {
 
   function openSession(link) {
     return createReceiverSession(core, link, {
-      ...sessionDependencies,
+      messages,
+      getPushToken,
+      onMessagesReceived,
       activateLink: linkRecord.activateLink,
-      onPhoneChange: changes =>
-        store.setState(({ phone }) => ({ phone: { ...phone, ...changes } })),
+      onPhoneChange: updatePhone,
       onUnlinked: () =>
         endLinkWithRetries(
           link,

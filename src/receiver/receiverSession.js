@@ -16,10 +16,19 @@ import { createReplyStatusHandler } from './replyStatus';
  * @param {import('../types/RuntimeTypes').Core} core
  * @param {import('../relay/linkStorage').Link} link
  */
-export function createReceiverSession(core, link, dependencies) {
-  const { messages, getPushToken, onPhoneChange, onUnlinked, onBroken } =
-    dependencies;
-
+export function createReceiverSession(
+  core,
+  link,
+  {
+    messages,
+    activateLink,
+    getPushToken,
+    onMessagesReceived,
+    onPhoneChange,
+    onUnlinked,
+    onBroken,
+  },
+) {
   const session = createLinkSession(core, link, {
     applyEnvelopes: (...handlerArguments) =>
       applyEnvelopes(...handlerArguments),
@@ -37,6 +46,7 @@ export function createReceiverSession(core, link, dependencies) {
           await replyQueue.failRefusedReplies(transaction, seqs);
         }
       }),
+    onSyncChange: isSyncing => onPhoneChange({ isSyncing }),
     onUnlinked,
     onBroken,
   });
@@ -61,7 +71,9 @@ export function createReceiverSession(core, link, dependencies) {
   });
   const pushTokenTask = createPushTokenTask(session, getPushToken);
   const applyEnvelopes = createEnvelopeHandler({
-    ...dependencies,
+    messages,
+    activateLink,
+    onMessagesReceived,
     applyReplyStatus: replyStatus.applyReplyStatus,
     phoneRecord,
     readSync,
@@ -86,7 +98,13 @@ export function createReceiverSession(core, link, dependencies) {
   }
 
   return {
-    ...session,
+    link,
+    scope: session.scope,
+    startListening: session.startListening,
+    isBroken: session.isBroken,
+    isConnected: session.isConnected,
+    getChannel: session.getChannel,
+    publishHeartbeat: session.publishHeartbeat,
     async loadPhoneState(transaction) {
       emitPhoneRecord(await phoneRecord.getPhone(transaction));
       const presence = await session.getPeerPresence(transaction);

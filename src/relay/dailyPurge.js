@@ -4,7 +4,7 @@ import { DAY_MS, MINUTE_MS } from '../utils/durations';
  * Calls `purge` after the first time measurement of the process, and then once
  * a day. It runs only just after a measurement, so a clock jump deletes nothing.
  *
- * @param {import('../types/RuntimeTypes').Core} core
+ * @param {Pick<import('../types/RuntimeTypes').Core, 'scope' | 'serverClock'>} core
  * @param {(serverTimeMs: number) => Promise<void>} purge
  */
 export function startDailyPurge({ scope, serverClock }, purge) {

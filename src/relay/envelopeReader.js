@@ -1,8 +1,9 @@
 import { ENVELOPE_TYPES, openEnvelope, PEER_ROLES } from '../protocol/envelope';
+import { unpackEnvelopes } from '../protocol/packing';
 import { addToRanges, isInRanges } from '../protocol/ranges';
 
 /** Bounds how long one transaction holds the lock. Each batch renders the Inbox again. */
-const BATCH_SIZE = 250;
+const BATCH_SIZE = 500;
 
 /**
  * @typedef {object} OpenedEnvelope
@@ -17,29 +18,35 @@ const BATCH_SIZE = 250;
  * those that the role has stored.
  *
  * @param {import('./linkContext').LinkContext} context
- * @param {() => void} onAcknowledged
+ * @param {object} callbacks
+ * @param {() => void} callbacks.onAcknowledged `ackedRanges` has grown.
+ * @param {() => void} callbacks.onQueueEmpty
  */
-export function createEnvelopeReader(context, onAcknowledged) {
+export function createEnvelopeReader(
+  context,
+  { onAcknowledged, onQueueEmpty },
+) {
   const { link, linkStorage, services, runTransaction } = context;
   const peerRole = PEER_ROLES[link.role];
+  const types = ENVELOPE_TYPES[peerRole];
   const lastBatchKey = linkStorage.getRecordKey('lastStoredSeqs');
-  let queuedDocuments = [];
+  let queuedEnvelopes = [];
   let isFirstRun = true;
   let hasNewAcknowledgements = false;
 
   /** @returns {Promise<OpenedEnvelope[]>} */
-  async function openDocuments(transaction, documents) {
+  async function openNewEnvelopes(transaction, batch) {
     const { ackedRanges } = await linkStorage.getDeliveryState(transaction);
     const sender = await context.getSender(peerRole);
     const envelopesBySeq = new Map();
-    for (const document of documents) {
-      const { type, seq, createdAt } = document;
+    for (const envelope of batch) {
+      const { type, seq, createdAt } = envelope;
       if (isInRanges(ackedRanges, seq)) {
         continue;
       }
       await transaction.yieldToUi();
       try {
-        const payload = openEnvelope(sender, document);
+        const payload = openEnvelope(sender, envelope);
         envelopesBySeq.set(seq, { type, seq, createdAt, payload });
       } catch (error) {
         services.logger.logWarning('envelope_dropped', { code: error.reason });
@@ -48,8 +55,8 @@ export function createEnvelopeReader(context, onAcknowledged) {
     return [...envelopesBySeq.values()];
   }
 
-  async function storeDocuments(transaction, documents) {
-    const envelopes = await openDocuments(transaction, documents);
+  async function storeBatch(transaction, batch) {
+    const envelopes = await openNewEnvelopes(transaction, batch);
     await context.handlers.applyEnvelopes(transaction, envelopes);
     const seqs = envelopes.map(envelope => envelope.seq);
     if (seqs.length > 0) {
@@ -80,19 +87,20 @@ export function createEnvelopeReader(context, onAcknowledged) {
       await acknowledgeLastBatch();
       isFirstRun = false;
     }
-    while (queuedDocuments.length > 0) {
-      const documents = queuedDocuments.slice(0, BATCH_SIZE);
+    while (queuedEnvelopes.length > 0) {
+      const batch = new Set(queuedEnvelopes.slice(0, BATCH_SIZE));
       const seqs = await runTransaction(transaction =>
-        storeDocuments(transaction, documents),
+        storeBatch(transaction, batch),
       );
       if (seqs.length > 0) {
         await acknowledgeSeqs(seqs);
         hasNewAcknowledgements = true;
       }
-      queuedDocuments = queuedDocuments.filter(
-        document => !documents.includes(document),
+      queuedEnvelopes = queuedEnvelopes.filter(
+        envelope => !batch.has(envelope),
       );
     }
+    onQueueEmpty();
     // Once per backlog, because the peer answers by reading all its envelopes.
     if (hasNewAcknowledgements) {
       hasNewAcknowledgements = false;
@@ -101,17 +109,18 @@ export function createEnvelopeReader(context, onAcknowledged) {
   });
 
   return {
-    types: ENVELOPE_TYPES[peerRole],
+    types,
     queueDocuments(documents) {
       // Presence has its own counter, so a copy of it must not pass as an envelope.
-      const peerDocuments = documents.filter(({ type }) =>
-        ENVELOPE_TYPES[peerRole].includes(type),
-      );
-      queuedDocuments = [...queuedDocuments, ...peerDocuments].sort(
+      const envelopes = documents
+        .filter(({ type }) => types.includes(type))
+        .flatMap(unpackEnvelopes);
+      queuedEnvelopes = [...queuedEnvelopes, ...envelopes].sort(
         (left, right) => left.seq - right.seq,
       );
       task.requestRun();
     },
+    hasBacklog: () => queuedEnvelopes.length > 1,
     waitUntilIdle: task.waitUntilIdle,
   };
 }

@@ -11,6 +11,8 @@ import { PEER_PRESENCE_RECORD } from './presence';
  * @property {(transaction: object, presence: object, previous: object | null) => Promise<void>} applyPeerPresence
  * @property {(transaction: object) => Promise<object>} getPresenceFields
  * @property {() => void} [onChannelChange]
+ * @property {(isSyncing: boolean) => void} [onSyncChange] True while the envelope listener is
+ *   connecting, or a backlog is being stored. A value can repeat.
  * @property {() => void} onUnlinked The server confirmed that the channel is unlinked or gone.
  * @property {() => void} onBroken The key or the counters are missing, or the uid changed.
  * @property {(seqs: number[]) => Promise<void>} [onRefusedAsPaused]
@@ -89,7 +91,10 @@ export function createLinkContext(core, link, handlers) {
   }
 
   return {
-    ...core,
+    services: core.services,
+    database: core.database,
+    settings: core.settings,
+    serverClock: core.serverClock,
     scope,
     link,
     linkStorage,
@@ -104,9 +109,8 @@ export function createLinkContext(core, link, handlers) {
     setChannel,
     /** Reads the channel from the server, and ends the link if the channel has ended. */
     async fetchChannel() {
-      const fetchedChannel = await (
-        await getClient()
-      ).fetchChannel(link.channelId);
+      const client = await getClient();
+      const fetchedChannel = await client.fetchChannel(link.channelId);
       // Any other state is left to the listener, whose value can be newer.
       if (isEnded(fetchedChannel)) {
         setChannel(fetchedChannel);

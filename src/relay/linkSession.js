@@ -9,7 +9,11 @@ import {
 } from './presence';
 import { createUploader } from './uploader';
 
-/** @typedef {ReturnType<typeof createLinkSession>} LinkSession */
+/**
+ * A `LinkContext`, extended with the members that `createLinkSession` lists.
+ *
+ * @typedef {ReturnType<typeof createLinkSession>} LinkSession
+ */
 
 /**
  * Reliable delivery in both directions over one link, for either role. Nothing
@@ -28,8 +32,15 @@ export function createLinkSession(core, link, handlers) {
     outbox,
   );
   const presence = createPresenceWriter(context);
-  const reader = createEnvelopeReader(context, presence.schedulePresence);
+  const reader = createEnvelopeReader(context, {
+    onAcknowledged: presence.schedulePresence,
+    onQueueEmpty: reportSyncState,
+  });
   let isConnected = false;
+
+  function reportSyncState() {
+    handlers.onSyncChange?.(!isConnected || reader.hasBacklog());
+  }
 
   function onPeerPresence(listener) {
     scope.addCleanup(
@@ -48,6 +59,7 @@ export function createLinkSession(core, link, handlers) {
       presence.publishHeartbeat();
       reconcileTask.requestRun();
     }
+    reportSyncState();
   }
 
   function startListening() {
@@ -67,6 +79,7 @@ export function createLinkSession(core, link, handlers) {
       onValue: handleEnvelopes,
       onDisconnect() {
         isConnected = false;
+        reportSyncState();
       },
     });
     watchPeerPresence(context);
@@ -82,7 +95,9 @@ export function createLinkSession(core, link, handlers) {
 
   return {
     ...context,
-    ...presence,
+    publishPresence: presence.publishPresence,
+    schedulePresence: presence.schedulePresence,
+    publishHeartbeat: presence.publishHeartbeat,
     startListening,
     /** Returns true from the envelope listener's first server snapshot until it loses the server. */
     isConnected: () => isConnected,

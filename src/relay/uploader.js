@@ -1,10 +1,25 @@
 import { ENVELOPE_TYPES } from '../protocol/envelope';
+import { packEnvelopes, unpackEnvelopes } from '../protocol/packing';
 import { isInRanges, subtractRanges } from '../protocol/ranges';
 import { splitIntoChunks } from '../utils/chunks';
-import { MAX_BATCH_SIZE } from './outbox';
+
+/**
+ * The Firestore SDK handles a request in one task, whose duration is quadratic
+ * in the number of documents. More than this many would freeze a phone's UI.
+ */
+export const MAX_DOCUMENTS_PER_REQUEST = 20;
 
 function selectNewEntries({ pendingRanges, uploadedSeq }) {
   return subtractRanges(pendingRanges, [[0, uploadedSeq]]);
+}
+
+/** Returns the ids of the documents that hold no envelope in `unackedRanges`. */
+function listObsoleteDocumentIds(relayEnvelopes, unackedRanges) {
+  const documentIds = new Set(relayEnvelopes.map(({ id }) => id));
+  relayEnvelopes
+    .filter(({ seq }) => isInRanges(unackedRanges, seq))
+    .forEach(({ id }) => documentIds.delete(id));
+  return [...documentIds];
 }
 
 /**
@@ -27,22 +42,28 @@ export function createUploader(context, outbox) {
     }),
   );
 
-  async function uploadEnvelopes(envelopes) {
-    if (envelopes.length === 0) {
-      return;
-    }
+  async function uploadDocuments(documents) {
+    const client = await getClient();
     try {
-      await (await getClient()).addEnvelopes(link.channelId, envelopes);
+      await client.addEnvelopes(link.channelId, documents);
     } catch (error) {
       if (error.code === 'permission-denied') {
         const channel = await context.fetchChannel();
         if (channel?.state === 'paused') {
           await context.handlers.onRefusedAsPaused?.(
-            envelopes.map(({ seq }) => seq),
+            documents.flatMap(unpackEnvelopes).map(({ seq }) => seq),
           );
         }
       }
       throw error;
+    }
+  }
+
+  async function uploadEnvelopes(envelopes) {
+    const isBacklog = envelopes.length > MAX_DOCUMENTS_PER_REQUEST;
+    const documents = isBacklog ? packEnvelopes(envelopes) : envelopes;
+    for (const chunk of splitIntoChunks(documents, MAX_DOCUMENTS_PER_REQUEST)) {
+      await uploadDocuments(chunk);
     }
   }
 
@@ -70,11 +91,11 @@ export function createUploader(context, outbox) {
     uploadTask.requestRun();
   }
 
-  /** Uploads the entries in `ranges` that have no identical copy in `documents`. */
-  async function uploadMissing(ranges, documents) {
+  /** Uploads the entries in `ranges` that have no identical copy in `relayEnvelopes`. */
+  async function uploadMissing(ranges, relayEnvelopes) {
     const getFingerprint = ({ v, type, seq, nonce, ciphertext }) =>
       [v, type, seq, nonce, ciphertext].join();
-    const fingerprints = new Set(documents.map(getFingerprint));
+    const fingerprints = new Set(relayEnvelopes.map(getFingerprint));
     let remainingRanges = ranges;
     while (remainingRanges.length > 0) {
       const { seqs, entries } = await outbox.readBatch(() => remainingRanges);
@@ -93,6 +114,7 @@ export function createUploader(context, outbox) {
       link.channelId,
       ENVELOPE_TYPES[link.role],
     );
+    const relayEnvelopes = documents.flatMap(unpackEnvelopes);
     // Read after the query, so that a document added meanwhile has its entry.
     const { pendingRanges } = await runTransaction(
       linkStorage.getDeliveryState,
@@ -102,13 +124,14 @@ export function createUploader(context, outbox) {
     // Entries above the earlier `uploadedSeq` are the upload task's.
     await uploadMissing(
       subtractRanges(unackedRanges, [[uploadedSeq + 1, Infinity]]),
-      documents,
+      relayEnvelopes,
     );
 
-    const obsoleteIds = documents
-      .filter(document => !isInRanges(unackedRanges, document.seq))
-      .map(document => document.id);
-    for (const documentIds of splitIntoChunks(obsoleteIds, MAX_BATCH_SIZE)) {
+    const obsoleteIds = listObsoleteDocumentIds(relayEnvelopes, unackedRanges);
+    for (const documentIds of splitIntoChunks(
+      obsoleteIds,
+      MAX_DOCUMENTS_PER_REQUEST,
+    )) {
       await client.deleteEnvelopes(link.channelId, documentIds);
     }
     await outbox.removeAcknowledged(ackedRanges);

@@ -58,6 +58,7 @@
  * @property {import('./ModelTypes').SimSlot[]} sims
  * @property {import('./ModelTypes').PhoneIssue[]} issues Most serious first.
  * @property {number} contactRevision Changes whenever `listContacts` would return something else.
+ * @property {boolean} isSyncing This device is connecting to the relay or storing a backlog.
  */
 
 export {};
