@@ -19,7 +19,7 @@ const INITIAL_STATE = { eventIds: [], lastArrival: null };
  */
 export async function createEventDrain(
   core,
-  { replySender, smsForwarder, store },
+  { links, replySender, smsForwarder, store },
 ) {
   const { database, scope, serverClock, services } = core;
   const { clock, sms } = services;
@@ -53,7 +53,11 @@ export async function createEventDrain(
   }
 
   async function storeEvents(transaction, events, sims) {
-    const state = (await transaction.get(DRAIN_KEY)) ?? INITIAL_STATE;
+    const [storedState] = await transaction.getMany([
+      DRAIN_KEY,
+      ...links.listDeliveryKeys(),
+    ]);
+    const state = storedState ?? INITIAL_STATE;
     const newEvents = events.filter(
       ({ eventId }) => !state.eventIds.includes(eventId),
     );

@@ -13,9 +13,10 @@ const LINK_KEY_PREFIX = 'sharer/links/';
  *
  * @param {import('../types/RuntimeTypes').Core} core
  */
-export function createLinks(core, { store, onReply }) {
+export function createLinks(core, { store, onReplies }) {
   const { database, services, unlinkOutbox } = core;
   const additionEmitter = createEmitter();
+  const removalEmitter = createEmitter();
   const sessions = new Map();
 
   const listSessions = () =>
@@ -40,7 +41,7 @@ export function createLinks(core, { store, onReply }) {
     const session = createSharerSession(core, link, {
       store,
       listSessions,
-      onReply,
+      onReplies,
       removeLink: () => removeLink(channelId, { shouldNotifyPeer: false }),
       onBroken: () => updateDevice(channelId, { isBroken: true }),
     });
@@ -68,6 +69,7 @@ export function createLinks(core, { store, onReply }) {
     store.setState(({ devices }) => ({
       devices: devices.filter(device => device.channelId !== channelId),
     }));
+    removalEmitter.emit();
   }
 
   function loadLinks() {
@@ -130,7 +132,11 @@ export function createLinks(core, { store, onReply }) {
     }
   }
 
-  /** Adds `envelope` to the outbox of each intact link that `isRecipient` accepts. */
+  /** Returns the keys that `sendToLinks` reads, so that a caller can batch them with its own. */
+  const listDeliveryKeys = () =>
+    listSessions().map(session => session.linkStorage.deliveryKey);
+
+  /** Adds an envelope to the outbox of each intact link that `isRecipient` accepts. */
   async function sendToLinks(transaction, isRecipient, { type, payload }) {
     for (const session of listSessions()) {
       if (
@@ -147,9 +153,11 @@ export function createLinks(core, { store, onReply }) {
     addLink,
     removeLink,
     sendToLinks,
+    listDeliveryKeys,
     listSessions,
     findSession: channelId =>
       listSessions().find(session => session.link.channelId === channelId),
     onLinkAdded: additionEmitter.subscribe,
+    onLinkRemoved: removalEmitter.subscribe,
   };
 }

@@ -31,6 +31,8 @@ const RADIO_ERROR_REASONS = {
  */
 export function createReplySender(core, { ledger, links, pause, store }) {
   const { database, scope, serverClock, services } = core;
+  /** Sends whose `radioCall` is committed and not yet made. */
+  const claimedSends = [];
   const getRadioWaitMs = send =>
     serverClock.getLowerBoundMs() - send.radioCall.startedAt;
   const failSend = (transaction, send, reason) =>
@@ -40,7 +42,7 @@ export function createReplySender(core, { ledger, links, pause, store }) {
   async function findNextSend(transaction) {
     const sends = await ledger.listQueuedSends(transaction);
     if (sends.length > 0) {
-      task.scheduleRun(POLL_INTERVAL_MS);
+      claimTask.scheduleRun(POLL_INTERVAL_MS);
     }
     const inFlightSends = sends.filter(isInFlight);
     for (const send of inFlightSends) {
@@ -58,16 +60,15 @@ export function createReplySender(core, { ledger, links, pause, store }) {
   async function claimNextSend(transaction) {
     const send = await findNextSend(transaction);
     if (!send) {
-      return null;
+      return;
     }
     services.foregroundService.extendWakeLock();
     const pauseState = await pause.syncState(transaction);
     const session = links.findSession(send.originChannelId);
     if (session && !serverClock.isSynchronized(MAX_OFFSET_AGE_MS)) {
       transaction.afterCommit(session.publishPresence);
-      return null;
+      return;
     }
-    transaction.afterCommit(task.requestRun);
     const serverTimeMs = serverClock.getTimeMs();
     const refusalReason = getRefusalReason(send, {
       ...pauseState,
@@ -77,14 +78,18 @@ export function createReplySender(core, { ledger, links, pause, store }) {
     });
     if (refusalReason) {
       await failSend(transaction, send, refusalReason);
-      return null;
+      transaction.afterCommit(claimTask.requestRun);
+      return;
     }
     const radioCall = {
       attemptNumber: send.attemptNumber,
       startedAt: serverTimeMs,
     };
     await ledger.saveSend(transaction, { ...send, radioCall });
-    return send;
+    transaction.afterCommit(() => {
+      claimedSends.push(send);
+      radioTask.requestRun();
+    });
   }
 
   /** Returns why the radio did not take the SMS, or null. */
@@ -108,42 +113,52 @@ export function createReplySender(core, { ledger, links, pause, store }) {
     }
   }
 
-  const task = scope.createTask('send_reply', async () => {
-    const send = await database.runTransaction(claimNextSend);
-    const failureReason = send && (await callRadio(send));
-    if (failureReason) {
-      await database.runTransaction(async transaction => {
-        const claimedSend = await ledger.getSend(
-          transaction,
-          send.sms.messageId,
-        );
-        await failSend(transaction, claimedSend, failureReason);
-      });
+  const claimTask = scope.createTask('claim_send', () =>
+    database.runTransaction(claimNextSend),
+  );
+  scope.addCleanup(serverClock.onMeasured(claimTask.requestRun));
+
+  const radioTask = scope.createTask('call_radio', async () => {
+    while (claimedSends.length > 0) {
+      const send = claimedSends.shift();
+      const failureReason = await callRadio(send);
+      if (failureReason) {
+        await database.runTransaction(async transaction => {
+          const storedSend = await ledger.getSend(
+            transaction,
+            send.sms.messageId,
+          );
+          await failSend(transaction, storedSend, failureReason);
+        });
+      }
     }
+    claimTask.requestRun();
   });
-  scope.addCleanup(serverClock.onMeasured(task.requestRun));
 
   return {
-    sendWaitingReplies: task.requestRun,
+    sendWaitingReplies: claimTask.requestRun,
 
-    async acceptReply(transaction, reply, originChannelId) {
+    /** Stores `replies`, and claims the next send in the same commit. */
+    async acceptReplies(transaction, replies, originChannelId) {
       services.foregroundService.extendWakeLock();
-      const send = await ledger.getSend(transaction, reply.sms.messageId);
       const channelIds = links
         .listSessions()
         .map(session => session.link.channelId);
-      await ledger.saveSend(
-        transaction,
-        applyReply(send, reply, { originChannelId, channelIds }),
-      );
-      transaction.afterCommit(task.requestRun);
+      for (const reply of replies) {
+        const send = await ledger.getSend(transaction, reply.sms.messageId);
+        await ledger.saveSend(
+          transaction,
+          applyReply(send, reply, { originChannelId, channelIds }),
+        );
+      }
+      await claimNextSend(transaction);
     },
 
     async acceptRadioEvent(transaction, event) {
       const send = await ledger.getSend(transaction, event.messageId);
       if (send) {
         await ledger.saveSend(transaction, applyRadioEvent(send, event));
-        transaction.afterCommit(task.requestRun);
+        transaction.afterCommit(claimTask.requestRun);
       }
     },
   };

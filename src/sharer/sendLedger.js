@@ -57,7 +57,14 @@ export function createSendLedger({ database }, { links, onFailure }) {
   }
 
   return {
-    getSend: (transaction, messageId) => transaction.get(getSendKey(messageId)),
+    /** Reads the queue in the same storage call, because `saveSend` needs it next. */
+    async getSend(transaction, messageId) {
+      const [send] = await transaction.getMany([
+        getSendKey(messageId),
+        QUEUE_KEY,
+      ]);
+      return send;
+    },
 
     /** Returns the unsettled sends, oldest first. */
     async listQueuedSends(transaction) {

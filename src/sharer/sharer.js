@@ -41,13 +41,15 @@ export async function loadSharer(core) {
   const contactIndex = createContactIndex(core);
   const links = createLinks(core, {
     store,
-    onReply: (...replyArguments) => replySender.acceptReply(...replyArguments),
+    onReplies: (...replyArguments) =>
+      replySender.acceptReplies(...replyArguments),
   });
   const linking = createLinking(core, { links, store });
   const ledger = createSendLedger(core, { links, onFailure: setFailedReply });
   const replySender = createReplySender(core, { ledger, links, pause, store });
   const smsForwarder = createSmsForwarder(core, { contactIndex, links });
   const drainTask = await createEventDrain(core, {
+    links,
     replySender,
     smsForwarder,
     store,
@@ -66,6 +68,13 @@ export async function loadSharer(core) {
     }
   }
 
+  // The daily purge needs a link to measure server time.
+  const ledgerClearTask = core.scope.createTask('clear_ledger', async () => {
+    if (store.getState().devices.length === 0) {
+      await ledger.removeExpired(Infinity);
+    }
+  });
+
   function startRelaying() {
     core.scope.addCleanup(
       core.services.sms.onEventQueued(drainTask.requestRun),
@@ -78,6 +87,8 @@ export async function loadSharer(core) {
     startStatePublisher(core, { contactIndex, links, pause, store });
     startMaintenance(core, { drainTask, links, refreshPhoneStatus, store });
     startDailyPurge(core, purgeRecords);
+    core.scope.addCleanup(links.onLinkRemoved(ledgerClearTask.requestRun));
+    ledgerClearTask.requestRun();
   }
 
   const sharer = {

@@ -9,14 +9,14 @@ import { createLinkSession } from '../relay/linkSession';
  * @param {object} dependencies
  * @param {import('../types/RuntimeTypes').Store<object>} dependencies.store
  * @param {() => import('../relay/linkSession').LinkSession[]} dependencies.listSessions
- * @param {(transaction: object, reply: object, channelId: string) => Promise<void>} dependencies.onReply
+ * @param {(transaction: object, replies: object[], channelId: string) => Promise<void>} dependencies.onReplies
  * @param {() => Promise<void>} dependencies.removeLink
  * @param {() => void} dependencies.onBroken
  */
 export function createSharerSession(
   core,
   link,
-  { store, listSessions, onReply, removeLink, onBroken },
+  { store, listSessions, onReplies, removeLink, onBroken },
 ) {
   const { channelId } = link;
   const listOtherSessions = () =>
@@ -36,11 +36,12 @@ export function createSharerSession(
   }
 
   const session = createLinkSession(core, link, {
-    async applyEnvelopes(transaction, envelopes) {
-      for (const { payload } of envelopes) {
-        await onReply(transaction, payload, channelId);
-      }
-    },
+    applyEnvelopes: (transaction, envelopes) =>
+      onReplies(
+        transaction,
+        envelopes.map(({ payload }) => payload),
+        channelId,
+      ),
     async applyPeerPresence(transaction, presence, previous) {
       if (presence.probeCount > (previous?.probeCount ?? 0)) {
         core.services.foregroundService.extendWakeLock();
