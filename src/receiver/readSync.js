@@ -1,4 +1,6 @@
+import { RETENTION_MS } from '../protocol/limits';
 import { mergeReadMarkers } from '../protocol/readMarkers';
+import { startDailyPurge } from '../relay/dailyPurge';
 
 /**
  * Shares what has been read with the other receivers. Markers travel in
@@ -17,6 +19,24 @@ export function createReadSync(session, messages) {
       await messages.markRead(transaction, conversationId, messageId);
     }
   }
+
+  /** A marker holds an address, so it expires with its message. */
+  async function removeExpiredMarkers(transaction, serverTimeMs) {
+    const markers = await getOwnMarkers(transaction);
+    const currentMarkers = markers.filter(
+      ({ createdAt }) => createdAt + RETENTION_MS > serverTimeMs,
+    );
+    if (currentMarkers.length < markers.length) {
+      transaction.set(recordKey, currentMarkers);
+      transaction.afterCommit(session.schedulePresence);
+    }
+  }
+
+  startDailyPurge(session, serverTimeMs =>
+    session.runTransaction(transaction =>
+      removeExpiredMarkers(transaction, serverTimeMs),
+    ),
+  );
 
   return {
     getOwnMarkers,
