@@ -50,6 +50,12 @@ test.each([
   expect(detectVerificationCode(body)).toBe('482913');
 });
 
+test.each(['📞', '☎️'])('does not offer a helpline after %s', emoji => {
+  expect(
+    detectVerificationCode(`Never share your OTP. ${emoji} 19467`),
+  ).toBeNull();
+});
+
 test('returns the first of two codes', () => {
   expect(detectVerificationCode('Mobile OTP 4821, email OTP 9035')).toBe(
     '4821',

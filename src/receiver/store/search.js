@@ -18,6 +18,13 @@ const TEXT_OVERHEAD_SIZE = 50;
 const TEXTS_PER_SLICE = 1000;
 const PROGRESS_STEP_COUNT = 50;
 
+const INITIAL_PROGRESS = {
+  messages: [],
+  fraction: 0,
+  isComplete: false,
+  isTruncated: false,
+};
+
 /**
  * What earlier searches have decrypted.
  *
@@ -93,21 +100,37 @@ function estimateFraction(createdAt, timeMs) {
   return Math.floor(fraction * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT;
 }
 
+/** Searches `texts`, and returns the changes of a `SearchProgress` that has `oldMatches`. */
+async function searchBatch(context, texts, pattern, oldMatches) {
+  if (texts.length === 0) {
+    return {};
+  }
+  const timeMs = context.getTimeMs();
+  // One match beyond the limit shows that the results are truncated.
+  const limit = MAX_SEARCH_RESULT_COUNT + 1 - oldMatches.length;
+  const newMatches = await context.database.runTransaction(transaction =>
+    readMatches(transaction, texts, { pattern, timeMs, limit }),
+  );
+  return {
+    messages:
+      newMatches.length === 0
+        ? oldMatches
+        : [...oldMatches, ...newMatches].slice(0, MAX_SEARCH_RESULT_COUNT),
+    fraction: estimateFraction(texts.at(-1).createdAt, timeMs),
+    isTruncated: newMatches.length === limit,
+  };
+}
+
 /** @param {import('./messageStore').StoreContext} context */
 export function createSearch(context) {
-  const { database, getTimeMs, logFailure, scheduleTask } = context;
+  const { logFailure, scheduleTask } = context;
   let cache = createCache();
   /** Searches run one at a time, because each extends `cache`. */
   let lastSearch = Promise.resolve();
 
   function startSearch(query, onProgress) {
     const pattern = createSearchPattern(query);
-    let progress = {
-      messages: [],
-      fraction: 0,
-      isComplete: false,
-      isTruncated: false,
-    };
+    let progress = INITIAL_PROGRESS;
     let isCancelled = false;
 
     function reportProgress(changes) {
@@ -118,33 +141,14 @@ export function createSearch(context) {
       }
     }
 
-    async function searchBatch(texts) {
-      const timeMs = getTimeMs();
-      // One match beyond the limit shows that the results are truncated.
-      const limit = MAX_SEARCH_RESULT_COUNT + 1 - progress.messages.length;
-      const matches = await database.runTransaction(transaction =>
-        readMatches(transaction, texts, { pattern, timeMs, limit }),
-      );
-      if (matches.length > 0) {
-        const messages = [...progress.messages, ...matches];
-        reportProgress({
-          messages: messages.slice(0, MAX_SEARCH_RESULT_COUNT),
-          isTruncated: messages.length > MAX_SEARCH_RESULT_COUNT,
-        });
-      }
-      if (texts.length > 0) {
-        reportProgress({
-          fraction: estimateFraction(texts.at(-1).createdAt, timeMs),
-        });
-      }
-    }
-
     async function runSearch() {
       if (!pattern || isCancelled) {
         return;
       }
       for await (const texts of generateTextBatches(context, cache)) {
-        await searchBatch(texts);
+        reportProgress(
+          await searchBatch(context, texts, pattern, progress.messages),
+        );
         if (isCancelled || progress.isTruncated) {
           return;
         }

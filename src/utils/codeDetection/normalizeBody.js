@@ -6,8 +6,11 @@ const LINE_BREAK = /[\n\r\u2028\u2029]/;
 const SPELLING_REWRITES = Object.values({
   // GSM-7 has no "ó", so gateways send "c?digo de verificaci?n".
   lostAccent: [/\b(c)\?(?=digo)|(i)\?(?=n\b)/g, '$1$2o'],
-  // The word lists read "_" as a filler, and the pointing hand as a copula.
-  emoji: [/(?!👉)[\ud83c-\ud83e][\udc00-\udfff]|[\u2600-\u27bf]/g, '_'],
+  // Each becomes the filler "_", except those that languages/symbols.js lists.
+  emoji: [
+    /(?!👉|📞|☎)(?:[\ud83c-\ud83e][\udc00-\udfff]|[\u2600-\u27bf])/g,
+    '_',
+  ],
   // A gateway can decode the padding bits of GSM-7 as "@".
   padding: [/@$/, ''],
   whiteSpace: [

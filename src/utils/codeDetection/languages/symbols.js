@@ -9,6 +9,7 @@ export default {
   copula: `:, =, ->, =>, →, 👉`,
   filler: `-, _, ", ', \`, «, », (, ), [, ], {, }, <, >, 【, 】, 「, 」, 『, 』,
     《, 》, 〈, 〉, 〔, 〕`,
+  contactLabel: `📞, ☎`,
   numberWord: `#`,
   promotion: `%, ٪`,
   unit: `%, ٪, kb, mb, gb, km, kg, kwh, mah, ml, mg, mbps, sms`,
