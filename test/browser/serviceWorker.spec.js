@@ -57,16 +57,22 @@ async function notifyFromTab({ sharerPage, receiverPage }) {
 }
 
 test.describe('with no tab open', () => {
-  test("a push shows the sender's name, and the app then has the message once", async ({
+  test("a push shows the sender's name and the text", async ({
     linkedPair,
   }) => {
-    const { worker, context } = await pushWithoutTab(linkedPair);
+    const { worker } = await pushWithoutTab(linkedPair);
 
     expect(await listNotifications(worker)).toEqual([SMS_NOTIFICATION]);
+  });
+
+  test('the app has a pushed message exactly once', async ({ linkedPair }) => {
+    const { context } = await pushWithoutTab(linkedPair);
+
     const page = await openDevicePage(context, 'receiver');
     await page.evaluate(() =>
       window.devDevice.runtime.store.getState().receiver.syncMessages(),
     );
+
     await expect(page.getByLabel('1 unread text').first()).toBeVisible();
     await page.getByText(SENDER_NAME).click();
     await expect(
