@@ -1,13 +1,8 @@
 import { createStore } from 'zustand/vanilla';
+import { PERMISSION_STEPS } from '../../src/utils/permissionSteps';
 
-const PERMISSION_NAMES = [
-  'receiveSms',
-  'sendSms',
-  'phoneState',
-  'contacts',
-  'notifications',
-  'camera',
-];
+export const SHARER_PERMISSION_NAMES = PERMISSION_STEPS.map(({ name }) => name);
+const PERMISSION_NAMES = [...SHARER_PERMISSION_NAMES, 'camera'];
 
 /** The statuses in which the system shows its permission dialog. */
 const PROMPTABLE_STATUSES = ['undetermined', 'denied'];

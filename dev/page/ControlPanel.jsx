@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { SHARER_PERMISSION_NAMES } from '../fakes/fakePermissions';
 import CameraCard from './CameraCard';
 import ConditionsCard from './ConditionsCard';
 import IncomingSmsCard from './IncomingSmsCard';
@@ -23,16 +24,7 @@ function SharerTab({ sharer }) {
     <>
       <ConditionsCard device={sharer} />
       <SimsCard device={sharer} />
-      <PermissionsCard
-        device={sharer}
-        names={[
-          'receiveSms',
-          'sendSms',
-          'phoneState',
-          'contacts',
-          'notifications',
-        ]}
-      />
+      <PermissionsCard device={sharer} names={SHARER_PERMISSION_NAMES} />
       <SystemSettingsCard device={sharer} />
       <NotificationsCard device={sharer} />
     </>
@@ -43,23 +35,25 @@ function ReceiverTab({ sharer, receiver }) {
   return (
     <>
       <ConditionsCard device={receiver} />
-      <CameraCard device={receiver} linkCode={sharer.state.linkCode} />
+      <CameraCard device={receiver} linkCode={sharer.state?.linkCode} />
       <PermissionsCard device={receiver} names={['camera', 'notifications']} />
       <NotificationsCard device={receiver} />
     </>
   );
 }
 
-const TABS = {
-  Texts: TextsTab,
-  'SIM phone': SharerTab,
-  'Linked device': ReceiverTab,
-};
-const TAB_OPTIONS = Object.keys(TABS).map(name => [name, name]);
+/** A tab's content appears once the device of its `role` has started. */
+const TABS = [
+  { name: 'Texts', role: 'sharer', Content: TextsTab },
+  { name: 'SIM phone', role: 'sharer', Content: SharerTab },
+  { name: 'Linked device', role: 'receiver', Content: ReceiverTab },
+];
+const TAB_OPTIONS = TABS.map(({ name }) => [name, name]);
 
+/** Every tab stays mounted, so that its form fields keep their values. */
 export default function ControlPanel({ sharer, receiver }) {
   const [tabName, setTabName] = useState('Texts');
-  const Tab = TABS[tabName];
+  const devices = { sharer, receiver };
 
   return (
     <aside className="panel" aria-label="Control panel">
@@ -69,13 +63,15 @@ export default function ControlPanel({ sharer, receiver }) {
         value={tabName}
         onChange={setTabName}
       />
-      <div className="cards">
-        {sharer.state && receiver.state ? (
-          <Tab sharer={sharer} receiver={receiver} />
-        ) : (
-          <p className="hint">Waiting for the devices to start…</p>
-        )}
-      </div>
+      {TABS.map(({ name, role, Content }) => (
+        <div key={name} className="cards" hidden={name !== tabName}>
+          {devices[role].state ? (
+            <Content {...devices} />
+          ) : (
+            <p className="hint">Waiting for the device to start…</p>
+          )}
+        </div>
+      ))}
     </aside>
   );
 }

@@ -27,15 +27,20 @@ export default function IncomingSmsCard({ device }) {
 
   const simSlots = device.state.sms.sims.map(sim => sim.slotIndex);
 
-  function receiveMessages(messages) {
+  async function receiveMessages(messages) {
     if (messages.some(message => !simSlots.includes(message.simSlot))) {
       setResultText('That SIM is not inserted. Insert it under SIM phone.');
       return;
     }
-    device
-      .runCommand('receiveMessages', messages)
-      .then(describeCapture, error => error.message)
-      .then(setResultText);
+    try {
+      const capturedCount = await device.runCommand(
+        'receiveMessages',
+        messages,
+      );
+      setResultText(describeCapture(capturedCount));
+    } catch (error) {
+      setResultText(error.message);
+    }
   }
 
   function handleSubmit(event) {

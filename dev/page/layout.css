@@ -146,6 +146,9 @@
   overflow-y: auto;
   border-radius: 16px;
 }
+.cards[hidden] {
+  display: none;
+}
 .card,
 .card form,
 .card ul {

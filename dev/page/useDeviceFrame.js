@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { DEVICES, getFrameOrigin } from '../devices';
+import { getFrameOrigin } from '../devices';
 
 function sendCommand({ deviceId, origin }, commandName, args) {
   const { port1, port2 } = new MessageChannel();
@@ -35,7 +35,7 @@ export default function useDeviceFrame(deviceId) {
     sendCommand({ deviceId, origin }, commandName, args);
 
   return {
-    ...DEVICES.find(({ id }) => id === deviceId),
+    id: deviceId,
     origin,
     state: report?.origin === origin ? report.state : undefined,
     runCommand,
