@@ -1,6 +1,7 @@
 const path = require('node:path');
 const firestorePackage = require('@firebase/firestore/package.json');
 
+/** Name prefixes of the packages that Babel must convert to CommonJS. */
 const ES_MODULE_PACKAGES = [
   '@devvie',
   '@expo',
@@ -66,7 +67,7 @@ function createPhoneProject(platform, { testMatch, ignoredPatterns = [] }) {
 // `*.test.js` runs on Android, `*.ios.test.js` on iOS, `*.native.test.js` on both.
 module.exports = {
   testTimeout: 120_000,
-  // Also makes Jest use a worker on two cores, where one process would hold every suite.
+  // Restarts a worker that has grown. Without it, Jest on two cores runs every suite in one process.
   workerIdleMemoryLimit: '1500MB',
   projects: [
     createPhoneProject('android', {

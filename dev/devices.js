@@ -3,21 +3,11 @@
  * own storage and its own connections to the emulators.
  */
 export const DEVICES = [
-  {
-    id: 'sharer',
-    label: 'SIM phone',
-    platform: 'android',
-    deviceName: 'Home Pixel',
-  },
-  { id: 'receiver', label: 'Browser', platform: 'web' },
-  { id: 'receiver2', label: 'Second browser', platform: 'web' },
-  { id: 'iphone', label: 'iPhone', platform: 'ios', deviceName: 'iPhone 16' },
-  {
-    id: 'android',
-    label: 'Android',
-    platform: 'android',
-    deviceName: 'Galaxy A55',
-  },
+  { id: 'sharer', platform: 'android', deviceName: 'Home Pixel' },
+  { id: 'receiver', platform: 'web' },
+  { id: 'receiver2', platform: 'web' },
+  { id: 'iphone', platform: 'ios', deviceName: 'iPhone 16' },
+  { id: 'android', platform: 'android', deviceName: 'Galaxy A55' },
 ];
 
 /**

@@ -116,7 +116,7 @@ export const SAMPLE_MESSAGES = [
 ];
 
 /** Returns `messageCount` messages that rotate through the senders and `simSlots`. */
-export function createSampleMessages(messageCount, simSlots = [1, 2]) {
+export function createSampleMessages(messageCount, simSlots) {
   return Array.from({ length: messageCount }, (_, index) => {
     const senderIndex = index % SENDERS.length;
     const roundIndex = Math.floor(index / SENDERS.length);

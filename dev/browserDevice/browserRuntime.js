@@ -27,8 +27,8 @@ const PHONE_FAKE_NAMES = [
   'systemSettings',
 ];
 
-/** The fakes whose state, like a phone's, outlives the app's process. */
-const DURABLE_FAKE_NAMES = ['device', 'permissions', 'sms'];
+/** The fakes whose state is kept in `localStorage`, so that a reload restores it. */
+const PERSISTENT_FAKE_NAMES = ['device', 'permissions', 'sms'];
 
 function listFakeNames(platform, isFramed) {
   if (platform !== 'web') {
@@ -55,7 +55,7 @@ function createFakes({ platform, deviceName }, { isFramed, isOnline }) {
   const fakes = Object.fromEntries(
     listFakeNames(platform, isFramed).map(name => [name, allFakes[name]]),
   );
-  DURABLE_FAKE_NAMES.filter(name => fakes[name]).forEach(name =>
+  PERSISTENT_FAKE_NAMES.filter(name => fakes[name]).forEach(name =>
     persistStore(fakes[name].store, `fake.${name}`),
   );
   return fakes;

@@ -1,12 +1,5 @@
 import { remountApp } from '../DevApp';
-
-const SHARER_PERMISSION_NAMES = [
-  'receiveSms',
-  'sendSms',
-  'phoneState',
-  'contacts',
-  'notifications',
-];
+import { SHARER_PERMISSION_NAMES } from '../fakes/fakePermissions';
 
 /** Resolves with the first state of `store` that satisfies `isExpected`. */
 function waitForState(store, isExpected) {
@@ -62,7 +55,7 @@ function createLinkCommands(runtime) {
       const sharer = await loadRole('sharer');
       await waitForLinkingStep(sharer, 'confirming');
       await sharer.confirmLink();
-      // The screens took no part in linking, so they still show the set-up.
+      // These commands bypass the screens, which still show the set-up route.
       remountApp();
     },
     async waitForLink() {
@@ -77,7 +70,7 @@ function createLinkCommands(runtime) {
 
 /** The actions that the control panel and browser tests run on a device. */
 export function createCommands(runtime, fakes) {
-  // Android has no event for these changes; the app rereads them when it wakes.
+  // Android has no event for these changes; the app would find them at its next poll.
   const refreshPhoneStatus = () =>
     runtime.store.getState().sharer?.refreshPhoneStatus();
 

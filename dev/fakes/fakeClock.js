@@ -34,7 +34,7 @@ export function createFakeClock() {
       return () => cancelTimer(timer);
     },
 
-    /** Moves both clocks in one step, then fires the due timers in order. */
+    /** Advances the wall clock and the monotonic clock, then fires the due timers in order. */
     advanceTime(durationMs) {
       advancedMs += durationMs;
       timers.forEach(scheduleTimer);

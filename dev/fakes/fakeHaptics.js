@@ -1,14 +1,4 @@
-/** Records which haptic effects the app plays. */
+/** Haptics that play nothing. */
 export function createFakeHaptics() {
-  const playedEffects = [];
-  return {
-    playSuccess() {
-      playedEffects.push('success');
-    },
-    playSelection() {
-      playedEffects.push('selection');
-    },
-
-    listPlayedEffects: () => [...playedEffects],
-  };
+  return { playSuccess() {}, playSelection() {} };
 }

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-/** A `NetworkService`. `createEmulatorRelayClient` obeys it. */
+/** A `NetworkService`. `createEmulatorRelayClient` disconnects while it is offline. */
 export function createFakeNetwork({ isOnline = true } = {}) {
   const store = createStore(() => ({ isOnline }));
   return {
@@ -8,7 +8,7 @@ export function createFakeNetwork({ isOnline = true } = {}) {
     onChange: listener => store.subscribe(state => listener(state.isOnline)),
 
     store,
-    /** Setting true while online is a move to another network. */
+    /** `setOnline(true)` while online simulates a change of network. */
     setOnline: value => store.setState({ isOnline: value }),
   };
 }

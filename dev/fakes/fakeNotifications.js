@@ -3,7 +3,7 @@ import { createDispatcher } from '../../src/notifications/dispatcher';
 import { createVisibleKeyHolder } from '../../src/notifications/visibleKeyHolder';
 
 /**
- * A NotificationService that keeps its notifications in `store`: `shown` holds
+ * A `NotificationService` that keeps its notifications in `store`: `shown` holds
  * those on display and `history` every one that was posted, both oldest first.
  */
 export function createFakeNotifications() {

@@ -1,6 +1,6 @@
 import { createDispatcher } from '../../src/notifications/dispatcher';
 
-/** A PushService that wakes on demand. Without a `token`, the server pushes nothing. */
+/** A `PushService` that fires `onWake` on demand. Without a `token`, the server pushes nothing. */
 export function createFakePush({ token = null } = {}) {
   const wakes = createDispatcher();
   return {

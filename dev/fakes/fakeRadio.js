@@ -12,7 +12,8 @@ export const STATUS_CODES = { delivered: 0x00, pending: 0x20, failed: 0x40 };
 
 /**
  * What the radio reports for each part of an SMS. `lastResultCode` applies to
- * the last part only. In `manual`, the caller reports the results.
+ * the last part only. `manual` and `none` report nothing; for `manual`, the
+ * control panel offers buttons that do.
  */
 export const RESULT_MODES = {
   delivered: {

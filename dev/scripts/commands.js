@@ -1,6 +1,7 @@
 const { spawnSync } = require('node:child_process');
+const { ROOT_DIRECTORY } = require('../../scripts/buildPaths');
 const { EMULATOR_OPTIONS, EMULATOR_PORTS } = require('../emulatorConfig');
-const { ROOT_DIRECTORY, TOOL_ENVIRONMENT } = require('./environment');
+const { TOOL_ENVIRONMENT } = require('./environment');
 const { exitIfPortInUse } = require('./ports');
 
 /** Runs `command` in the project root. If it fails, this process exits with its status. */

@@ -2,6 +2,7 @@
 const path = require('node:path');
 const { chromium } = require('@playwright/test');
 const { primaryColor } = require('../../app.base.config');
+const { ROOT_DIRECTORY } = require('../../scripts/buildPaths');
 const { getLaunchOptions } = require('../../test/browser/support/chromium');
 
 /** A ferry whose cabin is a speech bubble, centred in a square of 100 units. */
@@ -57,7 +58,7 @@ async function drawIcons() {
     await page.setViewportSize({ width: size, height: size });
     await page.setContent(createSvg(background, markScale));
     await page.screenshot({
-      path: path.join(__dirname, '../..', outputFile),
+      path: path.join(ROOT_DIRECTORY, outputFile),
       omitBackground: true,
     });
   }

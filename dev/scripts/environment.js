@@ -1,7 +1,6 @@
 const { cpSync } = require('node:fs');
 const path = require('node:path');
-
-const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+const { ROOT_DIRECTORY } = require('../../scripts/buildPaths');
 
 /** Relative to dev/, and ignored by Git. */
 const PUBLIC_DIRECTORY = '.expo/public';
@@ -28,4 +27,4 @@ function copyPublicDirectory() {
   );
 }
 
-module.exports = { copyPublicDirectory, ROOT_DIRECTORY, TOOL_ENVIRONMENT };
+module.exports = { copyPublicDirectory, TOOL_ENVIRONMENT };

@@ -2,16 +2,13 @@
 const { createWriteStream } = require('node:fs');
 const { devNull } = require('node:os');
 const { concurrently } = require('concurrently');
+const { ROOT_DIRECTORY } = require('../../scripts/buildPaths');
 const {
   EMULATOR_OPTIONS,
   EMULATOR_PORTS,
   WEB_PORT,
 } = require('../emulatorConfig');
-const {
-  copyPublicDirectory,
-  ROOT_DIRECTORY,
-  TOOL_ENVIRONMENT,
-} = require('./environment');
+const { copyPublicDirectory, TOOL_ENVIRONMENT } = require('./environment');
 const { exitIfPortInUse } = require('./ports');
 const { warmUpFunctions } = require('./warmUpFunctions');
 
@@ -32,7 +29,7 @@ const SERVERS = [
   },
 ];
 
-/** How much of a server's output is kept to explain its exit. */
+/** The number of characters of a server's output that are shown when it exits. */
 const MAX_OUTPUT_LENGTH = 4000;
 
 let isStopping = false;
