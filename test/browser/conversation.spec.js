@@ -7,23 +7,34 @@ const {
   getRow,
   getThread,
   openConversation,
-  receiveMany,
+  receiveMessages,
 } = require('./support/messaging');
 
+const TEN_LINE_BODY = 'line\n'.repeat(9);
+
 test.describe('the composer', () => {
+  const ONE_LINE_HEIGHT = '48px';
+  const SIX_LINE_HEIGHT = '168px';
+
   test.beforeEach(({ linkedPair }) => openConversation(linkedPair));
 
-  test('breaks a line on Shift+Enter and sends on Enter', async ({
+  test('breaks a line on Shift+Enter', async ({
     linkedPair: { receiverPage: page },
   }) => {
     await page.keyboard.type('One');
+
     await page.keyboard.press('Shift+Enter');
     await page.keyboard.type('Two');
+
     await expect(getComposer(page)).toHaveValue('One\nTwo');
+  });
+
+  test('sends on Enter', async ({ linkedPair: { receiverPage: page } }) => {
+    await getComposer(page).fill('Thursday');
 
     await page.keyboard.press('Enter');
 
-    await expect(getBubble(page, 'One Two')).toBeVisible();
+    await expect(getBubble(page, 'Thursday')).toBeVisible();
   });
 
   test('does not send on the Enter that ends an IME composition', async ({
@@ -73,14 +84,22 @@ test.describe('the composer', () => {
     expect(dialogTypes).toEqual(['beforeunload']);
   });
 
-  test('grows to six lines and shrinks again', async ({ linkedPair }) => {
+  test('grows to at most six lines', async ({ linkedPair }) => {
     const composer = getComposer(linkedPair.receiverPage);
 
-    await composer.fill('line\n'.repeat(9));
-    await expect(composer).toHaveCSS('height', '168px');
+    await composer.fill(TEN_LINE_BODY);
+
+    await expect(composer).toHaveCSS('height', SIX_LINE_HEIGHT);
+  });
+
+  test('shrinks when lines are removed', async ({ linkedPair }) => {
+    const composer = getComposer(linkedPair.receiverPage);
+    await composer.fill(TEN_LINE_BODY);
+    await expect(composer).toHaveCSS('height', SIX_LINE_HEIGHT);
 
     await composer.fill('line');
-    await expect(composer).toHaveCSS('height', '48px');
+
+    await expect(composer).toHaveCSS('height', ONE_LINE_HEIGHT);
   });
 });
 
@@ -89,7 +108,7 @@ test.describe('a long thread', () => {
   const NEWEST_BODY = `Note ${MESSAGE_COUNT}`;
 
   test.beforeEach(async ({ linkedPair }) => {
-    await receiveMany(linkedPair, MESSAGE_COUNT, number => ({
+    await receiveMessages(linkedPair, MESSAGE_COUNT, number => ({
       address: AMINA.address,
       body: `Note ${number}`,
     }));
@@ -120,7 +139,7 @@ test.describe('a long thread', () => {
     await expect(getBubble(page, NEWEST_BODY)).toBeInViewport();
   });
 
-  test('follows a new message while at its end', async ({ linkedPair }) => {
+  test('scrolls to a new message while at its end', async ({ linkedPair }) => {
     const { sharerPage, receiverPage: page } = linkedPair;
     await openAtNewest(page);
 
@@ -134,12 +153,12 @@ test.describe('a long thread', () => {
   }) => {
     await openAtNewest(page);
 
-    await getComposer(page).fill('line\n'.repeat(9));
+    await getComposer(page).fill(TEN_LINE_BODY);
 
     await expect(getBubble(page, NEWEST_BODY)).toBeInViewport({ ratio: 1 });
   });
 
-  test('only announces a new message after paging up', async ({
+  test('shows a button instead of scrolling to a new message after paging up', async ({
     linkedPair,
   }) => {
     const { sharerPage, receiverPage: page } = linkedPair;
@@ -167,16 +186,24 @@ test.describe('a long thread', () => {
   });
 });
 
-test('markup stays text and a link opens in a new tab', async ({
-  linkedPair,
-}) => {
-  const { sharerPage, receiverPage: page } = linkedPair;
-  const body = '<b>Hi</b> https://example.com/a';
-  await receiveSms(sharerPage, { address: AMINA.address, body });
+test.describe('a bubble', () => {
+  async function openBubble({ sharerPage, receiverPage }, body) {
+    await receiveSms(sharerPage, { address: AMINA.address, body });
+    await getRow(receiverPage, AMINA.name).click();
+    return getBubble(receiverPage, body);
+  }
 
-  await getRow(page, AMINA.name).click();
+  test('shows markup as text', async ({ linkedPair }) => {
+    const bubble = await openBubble(linkedPair, '<b>Hi</b>');
 
-  const link = getBubble(page, body).getByRole('link');
-  await expect(link).toHaveAttribute('href', 'https://example.com/a');
-  await expect(link).toHaveAttribute('target', '_blank');
+    await expect(bubble).toHaveText('<b>Hi</b>');
+  });
+
+  test('opens a web link in a new tab', async ({ linkedPair }) => {
+    const bubble = await openBubble(linkedPair, 'See https://example.com/a');
+
+    const link = bubble.getByRole('link');
+    await expect(link).toHaveAttribute('href', 'https://example.com/a');
+    await expect(link).toHaveAttribute('target', '_blank');
+  });
 });

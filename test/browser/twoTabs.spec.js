@@ -1,7 +1,7 @@
 const { callFake, openDevicePage, receiveSms } = require('./support/devices');
 const { expect, test } = require('./support/fixtures');
+const { AMINA, getComposer } = require('./support/messaging');
 
-const SENDER = { name: 'Amina Khan', address: '+12025550119' };
 const INBOUND_BODIES = ['Inbound 1', 'Inbound 2', 'Inbound 3'];
 const REPLY_BODIES_BY_TAB = [
   ['First tab 1', 'First tab 2'],
@@ -9,7 +9,7 @@ const REPLY_BODIES_BY_TAB = [
 ];
 
 async function sendReplies(page, bodies) {
-  const composer = page.getByRole('textbox', { name: 'Text message' });
+  const composer = getComposer(page);
   for (const body of bodies) {
     await composer.fill(body);
     await page.getByRole('button', { name: 'Send', exact: true }).click();
@@ -21,13 +21,13 @@ test('two tabs send and receive at once without a loss or a duplicate', async ({
   linkedPair,
 }) => {
   const { sharerPage, receiverPage } = linkedPair;
-  const { address } = SENDER;
+  const { address } = AMINA;
   const tabs = [
     receiverPage,
     await openDevicePage(receiverPage.context(), 'receiver'),
   ];
   await receiveSms(sharerPage, { address, body: 'Hello' });
-  await Promise.all(tabs.map(tab => tab.getByText(SENDER.name).click()));
+  await Promise.all(tabs.map(tab => tab.getByText(AMINA.name).click()));
 
   await Promise.all([
     ...tabs.map((tab, index) => sendReplies(tab, REPLY_BODIES_BY_TAB[index])),

@@ -10,6 +10,7 @@ import {
 import { UPLOAD_FAULT_NAMES } from './faultyDevice';
 import { ADDRESS, restartDevice } from './system';
 
+/** Index 0 is the sharer. It is listed twice, so it gets half of the faults. */
 const DEVICE_INDEX = fc.constantFrom(0, 0, 1, 2);
 const RECEIVER_INDEX = fc.constantFrom(0, 1);
 
@@ -32,9 +33,8 @@ const COMMANDS = {
     parameters: {},
     execute({ model, sharerDevice }) {
       const body = `SMS ${generateUuid()}`;
-      if (
-        sharerDevice.fakes.sms.receiveSms({ address: ADDRESS, body }) !== null
-      ) {
+      const { sms } = sharerDevice.fakes;
+      if (sms.receiveSms({ address: ADDRESS, body }) !== null) {
         model.recordCapturedSms(body);
       }
     },
@@ -62,9 +62,10 @@ const COMMANDS = {
       const device = system.receiverDevices[receiverIndex];
       return runIfAlive(device, async () => {
         const messages = await listMessages(device.receiver, ADDRESS);
-        for (const { id, body, attemptNumber } of messages.filter(
+        const failedReplies = messages.filter(
           ({ status }) => status === 'failed',
-        )) {
+        );
+        for (const { id, body, attemptNumber } of failedReplies) {
           recordTap(system, device, body, attemptNumber + 1);
           await device.receiver.retryReply(id);
         }

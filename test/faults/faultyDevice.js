@@ -8,7 +8,7 @@ const UPLOAD_FAULTS = {
     await upload();
     await upload();
   },
-  /** The upload lands and its response is lost. */
+  /** The relay stores the upload, and its response is lost. */
   unanswered: async upload => {
     await upload();
     throw new Error('the response was lost');
@@ -17,7 +17,7 @@ const UPLOAD_FAULTS = {
 
 export const UPLOAD_FAULT_NAMES = Object.keys(UPLOAD_FAULTS);
 
-/** A test device whose storage writes can kill it and whose uploads can go wrong. */
+/** A test device whose storage writes can kill it and whose uploads can fail. */
 export async function createFaultyDevice(options) {
   const storage = createFakeStorage();
   let plannedKill = null;
@@ -34,7 +34,11 @@ export async function createFaultyDevice(options) {
   for (const name of ['setMany', 'removeMany']) {
     const writeRows = storage[name];
     storage[name] = async rows => {
-      if (plannedKill === null || plannedKill.writeCount-- > 0) {
+      if (plannedKill === null) {
+        return writeRows(rows);
+      }
+      if (plannedKill.writeCount > 0) {
+        plannedKill.writeCount -= 1;
         return writeRows(rows);
       }
       if (plannedKill.isAfterWrite) {
@@ -72,7 +76,7 @@ export async function createFaultyDevice(options) {
       plannedKill = null;
       uploadFaultName = null;
     },
-    /** Settles like `callback`, or when the process dies and leaves it pending. */
+    /** Settles like `callback`, or when the process is killed and leaves it pending. */
     runUntilKilled: callback =>
       new Promise((resolve, reject) => {
         killCallbacks.add(resolve);

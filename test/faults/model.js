@@ -27,13 +27,14 @@ export function createModel() {
       taps.push({ ...tap, isUsed: false, isShownAsFailed: false }),
 
     recordShownFailure(device, message) {
-      for (const tap of listTaps(message).filter(
-        candidate => candidate.device === device,
-      )) {
-        tap.isShownAsFailed = true;
+      for (const tap of listTaps(message)) {
+        if (tap.device === device) {
+          tap.isShownAsFailed = true;
+        }
       }
     },
 
+    /** Each call must use up one tap that has neither expired nor been shown as failed. */
     recordRadioCall(request, serverTimeMs) {
       radioCallCount += 1;
       const unusedTaps = listTaps(request).filter(tap => !tap.isUsed);

@@ -10,9 +10,10 @@ import { createModel } from './model';
 
 export const ADDRESS = '+12025550119';
 
+/** A message that is still missing after this many `exchangeEnvelopes` is lost. */
 const MAX_EXCHANGE_COUNT = 12;
 
-/** After this many, time is advanced so that timeouts and backoffs end. */
+/** From this exchange on, time is advanced so that timeouts and backoffs end. */
 const EXCHANGES_BEFORE_TIMEOUTS = 3;
 
 /** Reports to the model each failure that `device` would show. */
@@ -73,7 +74,7 @@ async function endFaults(system) {
   await system.sharerDevice.sharer.setPaused(false);
 }
 
-/** Does what opening each receiver does. */
+/** Sends the probe of an opening receiver, after which both sides upload what is missing. */
 function exchangeEnvelopes({ receiverDevices }) {
   return Promise.all(
     receiverDevices.map(({ receiver }) => receiver.testConnection()),
@@ -99,7 +100,7 @@ async function findViolations({ model, receiverDevices }) {
   };
 }
 
-/** Brings every device online, lets them settle, and returns what is still wrong. */
+/** Ends every fault, exchanges envelopes until none is missing, and returns the violations. */
 export async function settleSystem(system) {
   await endFaults(system);
   let violations;

@@ -34,13 +34,17 @@ async function openConversation({ sharerPage, receiverPage }, sender = AMINA) {
   ).toBeVisible();
 }
 
-/** Delivers the `count` messages that `createSms` makes from 1 upwards. */
-async function receiveMany({ sharerPage, receiverPage }, count, createSms) {
-  const messages = Array.from({ length: count }, (_, index) =>
+/** Delivers `createSms(1)` to `createSms(messageCount)`, and waits for all of them. */
+async function receiveMessages(
+  { sharerPage, receiverPage },
+  messageCount,
+  createSms,
+) {
+  const messages = Array.from({ length: messageCount }, (_, index) =>
     createSms(index + 1),
   );
   await runCommand(sharerPage, 'receiveMessages', messages);
-  await expect(receiverPage).toHaveTitle(`(${count}) Textferry`);
+  await expect(receiverPage).toHaveTitle(`(${messageCount}) Textferry`);
 }
 
 module.exports = {
@@ -52,5 +56,5 @@ module.exports = {
   getRow,
   getThread,
   openConversation,
-  receiveMany,
+  receiveMessages,
 };
