@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import useDebouncedValue from '../hooks/useDebouncedValue';
 import useOpenFromInbox from '../hooks/useOpenFromInbox';
 import useReachability from '../hooks/useReachability';
 import useReceiverState from '../hooks/useReceiverState';
@@ -13,20 +14,27 @@ import IconTile from './IconTile';
 import ReachabilityLine from './ReachabilityLine';
 import ScreenHeader from './ScreenHeader';
 
+/** A shorter sync shows no progress, which would only flash. */
+const SYNC_PROGRESS_DELAY_MS = 200;
+
 function InboxHeader() {
   const { t } = useTranslation();
   const openFromInbox = useOpenFromInbox();
   const reachability = useReachability();
   const phone = useReceiverState(state => state.phone);
+  const isSyncing = phone.isSyncing && reachability !== 'unknown';
+  const isSyncShown =
+    useDebouncedValue(isSyncing, SYNC_PROGRESS_DELAY_MS) && isSyncing;
   const name = phone.name ?? t('simPhone.defaultName');
   const batteryLevel =
     reachability === 'online' &&
     phone.battery &&
     t('simPhone.batteryLevel', { percent: phone.battery.percent });
-  const status = joinDetails([
+  const phoneStatus = joinDetails([
     t(`simPhone.reachability.${reachability}`),
     phone.isPaused ? t('simPhone.paused') : batteryLevel,
   ]);
+  const status = isSyncShown ? t('inbox.syncing') : phoneStatus;
 
   const actions = (
     <>
@@ -65,6 +73,7 @@ function InboxHeader() {
             />
             <ReachabilityLine
               reachability={reachability}
+              isBusy={isSyncShown}
               variant="bodySmall"
               numberOfLines={1}
               maxFontSizeMultiplier={1.5}>

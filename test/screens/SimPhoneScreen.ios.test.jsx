@@ -34,6 +34,17 @@ describe('in the Inbox', () => {
     expect(await screen.findByText('Online · Paused')).toBeOnTheScreen();
   });
 
+  test('the header shows progress during a slow sync', async () => {
+    const { receiver } = await renderInbox();
+    await screen.findByText(/^Online/);
+
+    receiver.store.setState(({ phone }) => ({
+      phone: { ...phone, isSyncing: true },
+    }));
+
+    expect(await screen.findByText('Getting new texts…')).toBeOnTheScreen();
+  });
+
   test.each([
     [
       /^This device is offline/,

@@ -91,6 +91,7 @@ async function showSharerProblems({ openDevice, captureState }) {
   await pressButton(page, /^Unlink/);
   await pressButton(page, 'Unlink');
   await waitForText(page, 'keeps its old texts');
+  await page.getByText('was unlinked').waitFor({ state: 'hidden' });
   await captureState(page, 'devices-unlink-pending');
 }
 

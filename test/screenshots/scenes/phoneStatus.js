@@ -19,10 +19,25 @@ async function captureComposer(page, captureState, stateName) {
   await pressButton(page, 'Back');
 }
 
+function setSyncing(page, isSyncing) {
+  return page.evaluate(
+    changes => {
+      const { store } = window.devDevice.runtime.store.getState().receiver;
+      store.setState(({ phone }) => ({ phone: { ...phone, ...changes } }));
+    },
+    { isSyncing },
+  );
+}
+
 async function showPhoneSettings({ openDevice, captureState }) {
   const pair = await openLinkedPair(openDevice, 'iphone');
   const { sharerPage, receiverPage: page } = pair;
   await addSampleHistory(pair);
+
+  await setSyncing(page, true);
+  await waitForText(page, 'Getting new texts');
+  await captureState(page, 'inbox-syncing');
+  await setSyncing(page, false);
 
   const battery = { percent: 9, isCharging: false };
   await callFake(sharerPage, 'device', 'setBattery', battery);
