@@ -2,7 +2,7 @@
  * The devices that a browser can open. Each has its own host, and with it its
  * own storage and its own connections to the emulators.
  */
-export const DEVICES = [
+const DEVICES = [
   { id: 'sharer', platform: 'android', deviceName: 'Home Pixel' },
   { id: 'receiver', platform: 'web' },
   { id: 'receiver2', platform: 'web' },

@@ -62,7 +62,7 @@ function createFakes({ platform, deviceName }, { isFramed, isOnline }) {
 }
 
 /**
- * Creates the runtime of one of `DEVICES` on the browser's real services, with
+ * Creates the runtime of `device` on the browser's real services, with
  * fakes for what the browser lacks or the control panel changes. Browser tests
  * reach it through `window.devDevice`.
  */
