@@ -1,9 +1,12 @@
 import { ENVELOPE_TYPES, openEnvelope, PEER_ROLES } from '../protocol/envelope';
 import { unpackEnvelopes } from '../protocol/packing';
-import { addToRanges, isInRanges } from '../protocol/ranges';
+import { addToRanges, isInRanges, listRangeValues } from '../protocol/ranges';
 
 /** Bounds how long one transaction holds the lock. Each batch renders the Inbox again. */
 const BATCH_SIZE = 500;
+
+/** Keeps `lastStoredRanges` under 1,024 characters, so that iOS writes it atomically with its batch. */
+const MAX_RECORDED_RANGE_COUNT = 30;
 
 /**
  * @typedef {object} OpenedEnvelope
@@ -29,7 +32,7 @@ export function createEnvelopeReader(
   const { link, linkStorage, services, runTransaction } = context;
   const peerRole = PEER_ROLES[link.role];
   const types = ENVELOPE_TYPES[peerRole];
-  const lastBatchKey = linkStorage.getRecordKey('lastStoredSeqs');
+  const lastBatchKey = linkStorage.getRecordKey('lastStoredRanges');
   let queuedEnvelopes = [];
   let isFirstRun = true;
   let hasNewAcknowledgements = false;
@@ -60,7 +63,10 @@ export function createEnvelopeReader(
     await context.handlers.applyEnvelopes(transaction, envelopes);
     const seqs = envelopes.map(envelope => envelope.seq);
     if (seqs.length > 0) {
-      transaction.set(lastBatchKey, seqs);
+      transaction.set(
+        lastBatchKey,
+        addToRanges([], seqs).slice(0, MAX_RECORDED_RANGE_COUNT),
+      );
     }
     return seqs;
   }
@@ -76,9 +82,9 @@ export function createEnvelopeReader(
 
   /** After a kill between the two commits, a repeat could restore a deleted message. */
   async function acknowledgeLastBatch() {
-    const seqs = await context.database.readRecord(lastBatchKey);
-    if (seqs !== null) {
-      await acknowledgeSeqs(seqs);
+    const ranges = await context.database.readRecord(lastBatchKey);
+    if (ranges !== null) {
+      await acknowledgeSeqs(listRangeValues(ranges, BATCH_SIZE));
     }
   }
 
