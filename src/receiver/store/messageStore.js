@@ -50,6 +50,7 @@ export function createMessageStore({ database, clock, getTimeMs, logger }) {
   });
 
   async function loadViews() {
+    search.clearCache();
     await Promise.all([
       inboxView.loadInbox(),
       ...[...threadViews].map(view => view.reloadThread()),

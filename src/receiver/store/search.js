@@ -128,6 +128,10 @@ export function createSearch(context) {
   /** Searches run one at a time, because each extends `cache`. */
   let lastSearch = Promise.resolve();
 
+  function clearCache() {
+    cache = createCache();
+  }
+
   function startSearch(query, onProgress) {
     const pattern = createSearchPattern(query);
     let progress = INITIAL_PROGRESS;
@@ -157,7 +161,7 @@ export function createSearch(context) {
 
     async function expireCache() {
       if (lastSearch === search) {
-        cache = createCache();
+        clearCache();
       }
     }
 
@@ -178,9 +182,9 @@ export function createSearch(context) {
       row => row.startsWith(MESSAGE_PREFIX) || row.startsWith(TRASH_QUEUE_ROW),
     );
     if (hasChangedMessages) {
-      cache = createCache();
+      clearCache();
     }
   }
 
-  return { startSearch, applyCommit };
+  return { startSearch, applyCommit, clearCache };
 }

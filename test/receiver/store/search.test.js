@@ -158,6 +158,16 @@ describe('after an earlier search', () => {
     expect(await findIds(harness, 'message')).toEqual([getMessageId(0)]);
   });
 
+  test('finds a message whose change notice was missed, once the views are reloaded', async () => {
+    const otherTab = await harness.openTab();
+    jest.spyOn(otherTab.storage, 'publishChangedKeys').mockReturnValue();
+    await otherTab.addMessages([createMessage(1, { body: 'Your parcel' })]);
+
+    await harness.loadInbox();
+
+    expect(await findIds(harness, 'parcel')).toEqual([getMessageId(1)]);
+  });
+
   test('finds a message that did not fit in the cache', async () => {
     // U+FDFA folds to 18 characters, so the newest 100 messages fill the cache.
     const body = '\ufdfa'.repeat(5000);
