@@ -31,8 +31,8 @@ const RADIO_ERROR_REASONS = {
  */
 export function createReplySender(core, { ledger, links, pause, store }) {
   const { database, scope, serverClock, services } = core;
-  /** Sends whose `radioCall` is committed and not yet made. */
-  const claimedSends = [];
+  /** Set from the commit of its `radioCall` until `callRadio` returns. */
+  let claimedSend = null;
   const getRadioWaitMs = send =>
     serverClock.getLowerBoundMs() - send.radioCall.startedAt;
   const failSend = (transaction, send, reason) =>
@@ -50,9 +50,9 @@ export function createReplySender(core, { ledger, links, pause, store }) {
         await failSend(transaction, send, 'result_timeout');
       }
     }
-    const isRadioBusy = inFlightSends.some(
-      send => getRadioWaitMs(send) < RADIO_BUSY_TIMEOUT_MS,
-    );
+    const isRadioBusy =
+      claimedSend !== null ||
+      inFlightSends.some(send => getRadioWaitMs(send) < RADIO_BUSY_TIMEOUT_MS);
     return isRadioBusy ? undefined : sends.find(isWaiting);
   }
 
@@ -87,7 +87,7 @@ export function createReplySender(core, { ledger, links, pause, store }) {
     };
     await ledger.saveSend(transaction, { ...send, radioCall });
     transaction.afterCommit(() => {
-      claimedSends.push(send);
+      claimedSend = send;
       radioTask.requestRun();
     });
   }
@@ -118,18 +118,23 @@ export function createReplySender(core, { ledger, links, pause, store }) {
   );
   scope.addCleanup(serverClock.onMeasured(claimTask.requestRun));
 
+  async function failClaimedSend(transaction, messageId, failureReason) {
+    // The ledger is cleared when the last link ends.
+    const send = await ledger.getSend(transaction, messageId);
+    if (send) {
+      await failSend(transaction, send, failureReason);
+    }
+  }
+
   const radioTask = scope.createTask('call_radio', async () => {
-    while (claimedSends.length > 0) {
-      const send = claimedSends.shift();
+    const send = claimedSend;
+    if (send !== null) {
       const failureReason = await callRadio(send);
+      claimedSend = null;
       if (failureReason) {
-        await database.runTransaction(async transaction => {
-          const storedSend = await ledger.getSend(
-            transaction,
-            send.sms.messageId,
-          );
-          await failSend(transaction, storedSend, failureReason);
-        });
+        await database.runTransaction(transaction =>
+          failClaimedSend(transaction, send.sms.messageId, failureReason),
+        );
       }
     }
     claimTask.requestRun();

@@ -88,6 +88,11 @@ export function createSendLedger({ database }, { links, onFailure }) {
       }
     },
 
+    async removeAllSends(transaction) {
+      const sendKeys = await transaction.listKeys(SEND_KEY_PREFIX);
+      [...sendKeys, QUEUE_KEY].forEach(transaction.remove);
+    },
+
     async removeExpired(serverTimeMs) {
       const sendKeys = await database.runTransaction(transaction =>
         transaction.listKeys(SEND_KEY_PREFIX),

@@ -69,11 +69,13 @@ export async function loadSharer(core) {
   }
 
   // The daily purge needs a link to measure server time.
-  const ledgerClearTask = core.scope.createTask('clear_ledger', async () => {
-    if (store.getState().devices.length === 0) {
-      await ledger.removeExpired(Infinity);
-    }
-  });
+  const ledgerClearTask = core.scope.createTask('clear_ledger', () =>
+    core.database.runTransaction(async transaction => {
+      if (store.getState().devices.length === 0) {
+        await ledger.removeAllSends(transaction);
+      }
+    }),
+  );
 
   function startRelaying() {
     core.scope.addCleanup(
