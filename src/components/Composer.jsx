@@ -1,10 +1,4 @@
-import {
-  memo,
-  useDeferredValue,
-  useImperativeHandle,
-  useRef,
-  useState,
-} from 'react';
+import { memo, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -57,7 +51,6 @@ function Composer({
   const { sims, simSlot, isSimPresent, chooseSlot } = simChoice;
   const isTooLong = exceedsSegmentLimit(body);
   const canSend = hasText && isSimPresent && !isTooLong;
-  const deferredBody = useDeferredValue(body);
   const hasSimPicker = sims.length > 1;
   const pillColors = {
     backgroundColor: colors.header,
@@ -114,7 +107,7 @@ function Composer({
           )}
         </View>
         <View style={styles.sendColumn}>
-          <PartCounter body={deferredBody} />
+          <PartCounter body={body} />
           <SendButton isEnabled={canSend} onPress={handleSend} />
         </View>
       </View>

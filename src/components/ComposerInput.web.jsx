@@ -15,14 +15,16 @@ function isSendKey({ key, keyCode, shiftKey, isComposing }) {
 
 /** A `textarea` neither grows nor shrinks by itself. */
 function fitHeightToText(textarea) {
+  if (textarea.value === '') {
+    textarea.style.height = 'auto';
+    return;
+  }
   const { parentElement } = textarea;
   // If the parent collapsed while measuring, the list above it would scroll.
   parentElement.style.minHeight = `${parentElement.offsetHeight}px`;
   textarea.style.height = 'auto';
-  if (textarea.value !== '') {
-    const borderHeight = textarea.offsetHeight - textarea.clientHeight;
-    textarea.style.height = `${textarea.scrollHeight + borderHeight}px`;
-  }
+  const borderHeight = textarea.offsetHeight - textarea.clientHeight;
+  textarea.style.height = `${textarea.scrollHeight + borderHeight}px`;
   parentElement.style.minHeight = '';
 }
 

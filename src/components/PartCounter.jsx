@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -12,7 +12,11 @@ const NEAR_LIMIT_COUNT = 20;
 function PartCounter({ body }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { segmentCount, remainingCount } = countSegments(body);
+  const deferredBody = useDeferredValue(body);
+  const { segmentCount, remainingCount } = useMemo(
+    () => countSegments(deferredBody),
+    [deferredBody],
+  );
   if (segmentCount === 1 && remainingCount > NEAR_LIMIT_COUNT) {
     return null;
   }

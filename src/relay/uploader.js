@@ -78,12 +78,14 @@ export function createUploader(context, outbox) {
       return;
     }
     await uploadEnvelopes(entries.map(entry => entry.envelope));
-    await runTransaction(transaction =>
+    const nextState = await runTransaction(transaction =>
       linkStorage.updateDeliveryState(transaction, state => ({
         uploadedSeq: Math.max(state.uploadedSeq, seqs.at(-1)),
       })),
     );
-    uploadTask.requestRun();
+    if (selectNewEntries(nextState).length > 0) {
+      uploadTask.requestRun();
+    }
   });
 
   function uploadCommit(changes) {
