@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { v4 as generateUuid } from 'uuid';
+import { MAX_DOCUMENTS_PER_REQUEST } from '../../src/relay/uploader';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/utils/durations';
 import {
   advanceTime,
@@ -13,6 +14,12 @@ import { ADDRESS, restartDevice } from './system';
 /** Index 0 is the sharer. It is listed twice, so it gets half of the faults. */
 const DEVICE_INDEX = fc.constantFrom(0, 0, 1, 2);
 const RECEIVER_INDEX = fc.constantFrom(0, 1);
+
+/** The larger count is a backlog, which is uploaded in packed documents. */
+const SMS_COUNT = fc.oneof(
+  { weight: 9, arbitrary: fc.constant(1) },
+  { weight: 1, arbitrary: fc.constant(MAX_DOCUMENTS_PER_REQUEST + 5) },
+);
 
 const runIfAlive = (device, callback) =>
   device.isAlive() && device.runUntilKilled(callback);
@@ -30,12 +37,14 @@ function recordTap({ model }, device, body, attemptNumber) {
 const COMMANDS = {
   receiveSms: {
     weight: 8,
-    parameters: {},
-    execute({ model, sharerDevice }) {
-      const body = `SMS ${generateUuid()}`;
+    parameters: { smsCount: SMS_COUNT },
+    execute({ model, sharerDevice }, { smsCount }) {
       const { sms } = sharerDevice.fakes;
-      if (sms.receiveSms({ address: ADDRESS, body }) !== null) {
-        model.recordCapturedSms(body);
+      for (let index = 0; index < smsCount; index += 1) {
+        const body = `SMS ${generateUuid()}`;
+        if (sms.receiveSms({ address: ADDRESS, body }) !== null) {
+          model.recordCapturedSms(body);
+        }
       }
     },
   },
