@@ -56,6 +56,16 @@ test.each(['📞', '☎️'])('does not offer a helpline after %s', emoji => {
   ).toBeNull();
 });
 
+test.each([
+  ['Welcome to your account 🎉 482913 is your verification code', '482913'],
+  ['Thanks for your order 🎉🎉 4829 is your delivery OTP', '4829'],
+  ['Verify your phone 📱 4829 is your code', '4829'],
+  ['Verification code for your account 🔑 482913', '482913'],
+  ['Your code is 🔑 4829. It expires in 5 minutes', '4829'],
+])('finds the code after the emoji in "%s"', (body, expectedCode) => {
+  expect(detectVerificationCode(body)).toBe(expectedCode);
+});
+
 test('returns the first of two codes', () => {
   expect(detectVerificationCode('Mobile OTP 4821, email OTP 9035')).toBe(
     '4821',
