@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isolateLeftToRight } from '../i18n/bidi';
 import { formatAddress } from '../utils/address';
+import { removeBidiMarks } from '../utils/digits';
 import { parseRecipient } from '../utils/recipientSuggestions';
 import useRegionCode from './useRegionCode';
 
@@ -50,7 +51,8 @@ export default function useRecipientInput() {
       hint:
         pickedRecipient?.displayName &&
         isolateLeftToRight(formatAddress(pickedRecipient.address, regionCode)),
-      onChangeText: newText => setInput({ text: newText }),
+      // A pasted right-to-left mark would reverse the groups of a number.
+      onChangeText: newText => setInput({ text: removeBidiMarks(newText) }),
     },
   };
 }

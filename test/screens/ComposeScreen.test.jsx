@@ -112,3 +112,11 @@ test('leaves when the user discards typed text', async () => {
 
   expect(await screen.findByText("You're linked")).toBeOnTheScreen();
 });
+
+test('shows a pasted number without its directional marks', async () => {
+  await renderCompose();
+
+  typeRecipient('\u200f+92 300 5550142');
+
+  expect(screen.getByLabelText('To')).toHaveDisplayValue('+92 300 5550142');
+});
