@@ -3,7 +3,7 @@ import { unpackEnvelopes } from '../protocol/packing';
 import { addToRanges, isInRanges, listRangeValues } from '../protocol/ranges';
 
 /** Bounds how long one transaction holds the lock. Each batch renders the Inbox again. */
-const BATCH_SIZE = 500;
+export const ENVELOPES_PER_TRANSACTION = 500;
 
 /** Keeps `lastStoredRanges` under 1,024 characters, so that iOS writes it atomically with its batch. */
 const MAX_RECORDED_RANGE_COUNT = 30;
@@ -84,7 +84,7 @@ export function createEnvelopeReader(
   async function acknowledgeLastBatch() {
     const ranges = await context.database.readRecord(lastBatchKey);
     if (ranges !== null) {
-      await acknowledgeSeqs(listRangeValues(ranges, BATCH_SIZE));
+      await acknowledgeSeqs(listRangeValues(ranges, ENVELOPES_PER_TRANSACTION));
     }
   }
 
@@ -94,7 +94,10 @@ export function createEnvelopeReader(
       isFirstRun = false;
     }
     while (queuedEnvelopes.length > 0) {
-      const batch = new Set(queuedEnvelopes.slice(0, BATCH_SIZE));
+      services.foregroundService?.extendWakeLock();
+      const batch = new Set(
+        queuedEnvelopes.slice(0, ENVELOPES_PER_TRANSACTION),
+      );
       const seqs = await runTransaction(transaction =>
         storeBatch(transaction, batch),
       );

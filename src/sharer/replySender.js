@@ -145,7 +145,6 @@ export function createReplySender(core, { ledger, links, pause, store }) {
 
     /** Stores `replies`, and claims the next send in the same commit. */
     async acceptReplies(transaction, replies, originChannelId) {
-      services.foregroundService.extendWakeLock();
       const channelIds = links
         .listSessions()
         .map(session => session.link.channelId);

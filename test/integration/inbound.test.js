@@ -52,6 +52,18 @@ test('extends the wake lock for an SMS', async () => {
   expect(foregroundService.getWakeLockCount()).toBeGreaterThan(initialCount);
 });
 
+test("extends an Android receiver's wake lock for an SMS", async () => {
+  const pair = await createIdlePair({
+    receiverOptions: { platform: 'android' },
+  });
+  const { foregroundService } = pair.receiverDevice.fakes;
+  const initialCount = foregroundService.getWakeLockCount();
+
+  await relaySms(pair, 'Hello');
+
+  expect(foregroundService.getWakeLockCount()).toBeGreaterThan(initialCount);
+});
+
 describe('an acknowledged envelope', () => {
   test('is deleted from the relay', async () => {
     const pair = await createLinkedPair();
