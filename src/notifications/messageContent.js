@@ -1,4 +1,5 @@
 import { isReplyableAddress } from '../utils/address';
+import { convertDigitsToAscii } from '../utils/digits';
 import {
   buildNotification,
   formatParty,
@@ -26,6 +27,15 @@ function truncateBody(body) {
   return characters.length > MAX_PREVIEW_LENGTH
     ? `${characters.slice(0, MAX_PREVIEW_LENGTH).join('')}…`
     : body;
+}
+
+/** A later text with a number may hold a new code that was not detected, so it ends the offer. */
+function getCurrentCode(messages, previousCode) {
+  const message = messages.find(
+    ({ body, detectedCode }) =>
+      detectedCode || /\d/.test(convertDigitsToAscii(body)),
+  );
+  return message ? message.detectedCode : previousCode;
 }
 
 function listActions(runtime, conversation, code) {
@@ -78,10 +88,7 @@ export function buildConversationNotification(runtime, group, previous) {
     ...messages.map(message => truncateBody(message.body)),
     ...(previous?.previews ?? []),
   ].slice(0, MAX_PREVIEW_COUNT);
-  const newestCode = messages.find(
-    message => message.detectedCode,
-  )?.detectedCode;
-  const code = newestCode ?? previous?.code ?? null;
+  const code = getCurrentCode(messages, previous?.code ?? null);
   return {
     ...withoutPreview,
     title: formatParty(runtime, conversation),

@@ -1,3 +1,5 @@
+import { unpackEnvelopes } from '../../src/protocol/packing';
+import { ENVELOPES_PER_TRANSACTION } from '../../src/relay/envelopeReader';
 import { MINUTE_MS } from '../../src/utils/durations';
 import {
   advanceTime,
@@ -52,6 +54,17 @@ describe('content', () => {
 
     expect(await pair.listSettledNotifications()).toMatchObject([
       { code: '482913' },
+    ]);
+  });
+
+  test('drops the code when a message with another number follows', async () => {
+    const pair = await createBackgroundPair();
+
+    await pair.relaySms({ body: CODE_TEXT });
+    await pair.relaySms({ body: 'Your code is K4821Z' });
+
+    expect(await pair.listSettledNotifications()).toMatchObject([
+      { code: null },
     ]);
   });
 
@@ -140,10 +153,10 @@ describe('backlog', () => {
       const address = index % 2 === 0 ? CONTACT.address : OTHER_ADDRESS;
       fakeSms.receiveSms({ address, body: `Message ${index}` });
     }
-    await waitUntil(
-      async () =>
-        (await listEnvelopes(channelId, 'sms_in')).length === messageCount,
-    );
+    await waitUntil(async () => {
+      const documents = await listEnvelopes(channelId, 'sms_in');
+      return documents.flatMap(unpackEnvelopes).length === messageCount;
+    });
     receiverDevice.fakes.network.setOnline(true);
     await waitForMessageCount(receiver, messageCount);
   }
@@ -151,11 +164,13 @@ describe('backlog', () => {
   test('shows one summary and alerts once', async () => {
     const pair = await createBackgroundPair();
 
-    // The receiver stores 32 envelopes at a time, so the last batch has one.
-    await relayBacklog(pair, 33);
+    // The last batch has one message.
+    const messageCount = ENVELOPES_PER_TRANSACTION + 1;
+
+    await relayBacklog(pair, messageCount);
 
     expect(await pair.listSettledNotifications()).toMatchObject([
-      { title: '33 new texts', body: 'From Maya Chen and others' },
+      { title: `${messageCount} new texts`, body: 'From Maya Chen and others' },
     ]);
     const { history } = pair.notifications.store.getState();
     expect(history.filter(({ isSilent }) => !isSilent)).toHaveLength(1);
