@@ -19,6 +19,7 @@ export function createFakeDevice({
   return {
     platform,
     appVersion: version,
+    privacyPolicyUrl: 'https://example.com/privacy',
     isInstallRequired,
     getDefaultName: async () => deviceName,
     getBattery: async () => store.getState().battery,

@@ -32,6 +32,7 @@ export function createDeviceService() {
   return {
     platform: Platform.OS,
     appVersion: getVersion(),
+    privacyPolicyUrl: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL ?? '',
     isInstallRequired: false,
     getDefaultName,
     getBattery,

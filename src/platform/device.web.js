@@ -17,6 +17,7 @@ export function createDeviceService(appVersion = '') {
   return {
     platform: 'web',
     appVersion,
+    privacyPolicyUrl: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL ?? '',
     // Only WebKit defines `standalone`, and a Mac has no touch points.
     isInstallRequired:
       navigator.standalone === false && navigator.maxTouchPoints > 0,

@@ -1,14 +1,16 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, Linking, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import appIcon from '../assets/icon.png';
+import AppIcon from '../components/AppIcon';
 import ListRow from '../components/ListRow';
 import Screen from '../components/Screen';
 import ScreenHeader from '../components/ScreenHeader';
 import SecondaryText from '../components/SecondaryText';
 import SectionTitle from '../components/SectionTitle';
 import TonalCard from '../components/TonalCard';
+import useAction from '../hooks/useAction';
 import useGoBack from '../hooks/useGoBack';
 import useServices from '../hooks/useServices';
 
@@ -25,13 +27,14 @@ const FACT_ICONS = {
 
 export default function AboutScreen() {
   const { t } = useTranslation();
-  const { appVersion } = useServices().device;
+  const { appVersion, privacyPolicyUrl } = useServices().device;
+  const runAction = useAction();
   const goBack = useGoBack();
   return (
     <Screen
       isScrollable
       header={<ScreenHeader title={t('about.title')} onBack={goBack} />}>
-      {/* The only focusable element, so that a keyboard can scroll the page. */}
+      {/* Focusable, so that a keyboard can scroll the page. */}
       <View tabIndex={0} style={styles.identity}>
         <Image aria-hidden source={appIcon} style={styles.icon} />
         <Text variant="headlineSmall">{t('common.appName')}</Text>
@@ -57,6 +60,17 @@ export default function AboutScreen() {
           </TonalCard>
         </Fragment>
       ))}
+      {privacyPolicyUrl !== '' && (
+        <TonalCard>
+          <ListRow
+            role="link"
+            icon="shield-lock-outline"
+            title={t('about.policy')}
+            trailing={<AppIcon name="open-in-new" />}
+            onPress={() => runAction(() => Linking.openURL(privacyPolicyUrl))}
+          />
+        </TonalCard>
+      )}
     </Screen>
   );
 }

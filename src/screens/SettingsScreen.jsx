@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppIcon from '../components/AppIcon';
 import AppLockRow from '../components/AppLockRow';
+import BatterySavingRow from '../components/BatterySavingRow';
 import ContactSharingRow from '../components/ContactSharingRow';
 import GeneralSettings from '../components/GeneralSettings';
 import ListRow from '../components/ListRow';
@@ -33,6 +34,7 @@ export default function SettingsScreen({ navigation }) {
       <SectionTitle>{t('settings.sections.notifications')}</SectionTitle>
       <TonalCard>
         {isReceiver && <NotificationPermissionRow />}
+        {isReceiver && platform === 'android' && <BatterySavingRow />}
         <SettingSwitchRow
           settingName="isPreviewEnabled"
           icon="eye-outline"

@@ -76,6 +76,7 @@
  * @typedef {object} DeviceService
  * @property {import('./ModelTypes').PlatformName} platform
  * @property {string} appVersion
+ * @property {string} privacyPolicyUrl Empty when the build has none.
  * @property {boolean} isInstallRequired True in an iPhone's browser, outside the Home Screen app.
  * @property {() => Promise<string>} getDefaultName For example "Pixel 8" or "Chrome on Mac".
  * @property {() => Promise<import('./ModelTypes').Battery | null>} getBattery

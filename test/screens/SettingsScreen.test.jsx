@@ -1,4 +1,5 @@
-import { fireEvent } from '@testing-library/react-native';
+import { act, fireEvent, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { isolateText } from '../../src/i18n/bidi';
 import {
   createLinkedPair,
@@ -163,4 +164,49 @@ test("says in About what the server can and can't see", async () => {
 
   expect(await view.findByText('What the server can see')).toBeOnTheScreen();
   expect(view.getByText("What the server can't see")).toBeOnTheScreen();
+});
+
+test('opens the privacy policy from About', async () => {
+  const { view, fakes } = await renderSettings('sharer');
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  await pressButton(view, /About Textferry/);
+
+  fireEvent.press(await view.findByRole('link', { name: /Privacy policy/ }));
+
+  expect(openUrl).toHaveBeenCalledWith(fakes.device.privacyPolicyUrl);
+});
+
+describe('on an Android receiver with battery saving', () => {
+  const ROW_NAME = /Battery saving may delay texts/;
+
+  async function renderWithBatterySaving() {
+    const { receiverDevice } = await createLinkedPair({
+      receiverOptions: { platform: 'android' },
+    });
+    const { fakes } = receiverDevice;
+    fakes.sms.setSystemStatus({ isBatteryOptimized: true });
+    const view = renderApp(receiverDevice);
+    await pressButton(view, 'Settings');
+    await view.findByText(ROW_NAME);
+    return { fakes, view };
+  }
+
+  test('opens the battery page', async () => {
+    const { fakes, view } = await renderWithBatterySaving();
+    const openPage = jest.spyOn(fakes.systemSettings, 'openPage');
+
+    await pressButton(view, ROW_NAME);
+
+    expect(openPage).toHaveBeenCalledWith('battery');
+  });
+
+  test('hides the row on returning with the exemption', async () => {
+    const { fakes, view } = await renderWithBatterySaving();
+
+    await act(async () => fakes.visibility.setVisible(false));
+    fakes.sms.setSystemStatus({ isBatteryOptimized: false });
+    await act(async () => fakes.visibility.setVisible(true));
+
+    await waitFor(() => expect(view.queryByText(ROW_NAME)).toBeNull());
+  });
 });

@@ -1,3 +1,4 @@
+const { callFake } = require('../../browser/support/devices');
 const {
   closeDialog,
   openLinkedPair,
@@ -42,4 +43,12 @@ async function showSettings({ openDevice, captureState }) {
   await captureState(page, 'app-locked');
 }
 
-module.exports = { showSettings };
+async function showBatterySaving({ openDevice, captureState }) {
+  const { receiverPage: page } = await openLinkedPair(openDevice, 'android');
+  await callFake(page, 'sms', 'setSystemStatus', { isBatteryOptimized: true });
+  await pressButton(page, 'Settings');
+  await waitForText(page, 'Battery saving may delay texts');
+  await captureState(page, 'settings-battery-saving');
+}
+
+module.exports = { showBatterySaving, showSettings };

@@ -38,6 +38,10 @@ async function showRoleChoice({ openDevice, captureState }) {
   await closeDialog(page);
   await pressButton(page, 'Privacy');
   await captureState(page, 'about');
+  await page
+    .getByRole('link', { name: 'Privacy policy' })
+    .scrollIntoViewIfNeeded();
+  await captureState(page, 'about-end');
 }
 
 async function showPermissions({ openDevice, captureState }) {
