@@ -154,7 +154,10 @@ describe('settings', () => {
       'utf8',
     );
 
-    expect(example.match(/^\w+(?==)/gm)).toEqual(Object.keys(VARIABLES));
+    expect(example.match(/^\w+(?==)/gm)).toEqual([
+      ...Object.keys(VARIABLES),
+      'EXPO_PUBLIC_PRIVACY_POLICY_URL',
+    ]);
   });
 });
 
