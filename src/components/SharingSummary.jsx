@@ -11,9 +11,10 @@ import TonalCard from './TonalCard';
 function useSummary() {
   const { t } = useTranslation();
   const { formatTimeAgo } = useTimeFormat();
-  const { devices, issues, isPaused, lastRelayedAt } = useSharerState(
-    state => state,
-  );
+  const devices = useSharerState(state => state.devices);
+  const issues = useSharerState(state => state.issues);
+  const isPaused = useSharerState(state => state.isPaused);
+  const lastRelayedAt = useSharerState(state => state.lastRelayedAt);
   const isOffline = useRuntimeState(state => state.isOffline);
   const count = devices.filter(device => !device.isBroken).length;
   if (count === 0 || issues.includes('receive_sms_denied')) {
