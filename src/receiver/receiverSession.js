@@ -5,7 +5,7 @@ import { createPushTokenTask } from './pushToken';
 import { createReachability } from './reachability';
 import { createReadSync } from './readSync';
 import { createReplyComposer } from './replyComposer';
-import { createReplyQueue } from './replyQueue';
+import { createReplyQueue, QUEUE_RECORD } from './replyQueue';
 import { createReplyStatusHandler } from './replyStatus';
 
 /** @typedef {ReturnType<typeof createReceiverSession>} ReceiverSession */
@@ -92,7 +92,10 @@ export function createReceiverSession(
   session.onPeerPresence(emitPresence);
 
   async function submitReply(callback) {
-    const result = await session.runTransaction(callback);
+    const result = await session.runTransaction(callback, [
+      PHONE_RECORD,
+      QUEUE_RECORD,
+    ]);
     reachability.requestProbe();
     return result;
   }

@@ -11,7 +11,7 @@ import {
   getTimeFields,
 } from './messageFactory';
 
-const QUEUE_RECORD = 'replyQueue';
+export const QUEUE_RECORD = 'replyQueue';
 
 /** How often the timeouts are checked while a reply is queued. */
 const POLL_INTERVAL_MS = 5 * SECOND_MS;

@@ -65,8 +65,13 @@ export function createLinkContext(core, link, handlers) {
     return client;
   }
 
-  function runTransaction(callback) {
+  /** Reads the link's records `prefetchNames` in the same storage call as its counters. */
+  function runTransaction(callback, prefetchNames = []) {
     return core.database.runTransaction(async transaction => {
+      await transaction.getMany([
+        linkStorage.deliveryKey,
+        ...prefetchNames.map(linkStorage.getRecordKey),
+      ]);
       if (scope.isClosed() || !(await verifyIntact(transaction))) {
         throw new AppError(
           'link_broken',
