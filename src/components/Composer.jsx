@@ -38,7 +38,9 @@ function Composer({
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const handleLayout = useToastClearance();
+  const updateToastClearance = useToastClearance();
+  const barHeightRef = useRef(0);
+  const [minHeight, setMinHeight] = useState(0);
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   const { body, errorCode, changeBody, submitBody } = useComposerBody(
@@ -63,14 +65,24 @@ function Composer({
     [simSlot],
   );
 
-  function handleSend() {
+  function handleLayout(event) {
+    barHeightRef.current = event.nativeEvent.layout.height;
+    updateToastClearance(event);
+  }
+
+  async function handleSend() {
     if (canSend && validateSend()) {
-      submitBody(submittedBody => onSend({ body: submittedBody, simSlot }));
+      // Shrinking now would lay out the message list ahead of the upload.
+      setMinHeight(barHeightRef.current);
+      await submitBody(submittedBody =>
+        onSend({ body: submittedBody, simSlot }),
+      );
+      setMinHeight(0);
     }
   }
 
   return (
-    <View onLayout={handleLayout} style={styles.bar}>
+    <View onLayout={handleLayout} style={[styles.bar, { minHeight }]}>
       <ComposerNotice
         errorCode={errorCode}
         isTooLong={isTooLong}
@@ -118,7 +130,7 @@ function Composer({
 export default memo(Composer);
 
 const styles = StyleSheet.create({
-  bar: { gap: 8, padding: 12, paddingTop: 4 },
+  bar: { justifyContent: 'flex-end', gap: 8, padding: 12, paddingTop: 4 },
   controls: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
   pill: {
     flex: 1,

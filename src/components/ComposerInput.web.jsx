@@ -1,4 +1,4 @@
-import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import useComposerInputStyle from '../hooks/useComposerInputStyle';
@@ -48,11 +48,18 @@ export default function ComposerInput({
   const { direction } = useTheme();
   const hasMouse = useHasMouse();
   const style = useComposerInputStyle(maxLineCount);
-  const [width, setWidth] = useState(0);
+  const widthRef = useRef(0);
   const textareaRef = useRef(null);
   useImperativeHandle(ref, () => textareaRef.current, []);
   useLayoutEffect(() => moveCaretToEnd(textareaRef.current), []);
-  useLayoutEffect(() => fitHeightToText(textareaRef.current), [value, width]);
+  useLayoutEffect(() => fitHeightToText(textareaRef.current), [value]);
+
+  function handleLayout({ nativeEvent: { layout } }) {
+    if (layout.width !== widthRef.current) {
+      widthRef.current = layout.width;
+      fitHeightToText(textareaRef.current);
+    }
+  }
 
   function handleKeyPress(event) {
     if (isSendKey(event.nativeEvent) && hasMouse) {
@@ -72,7 +79,7 @@ export default function ComposerInput({
       autoFocus={prefersFocus && hasMouse}
       value={value}
       onKeyPress={handleKeyPress}
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      onLayout={handleLayout}
       style={[style, styles.input]}
     />
   );
