@@ -31,7 +31,7 @@ module.exports = {
   ),
   android: {
     package: APPLICATION_ID,
-    versionCode: 1,
+    versionCode: 2,
     allowBackup: false,
     adaptiveIcon: {
       backgroundColor: BRAND_COLOR,
@@ -43,7 +43,7 @@ module.exports = {
   },
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    buildNumber: '1',
+    buildNumber: '2',
     supportsTablet: true,
     infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
