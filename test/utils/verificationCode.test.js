@@ -59,11 +59,16 @@ test.each(['📞', '☎️'])('does not offer a helpline after %s', emoji => {
 test.each([
   ['Welcome to your account 🎉 482913 is your verification code', '482913'],
   ['Thanks for your order 🎉🎉 4829 is your delivery OTP', '4829'],
+  ['Your OTP is ➡️ 1987', '1987'],
   ['Verify your phone 📱 4829 is your code', '4829'],
   ['Verification code for your account 🔑 482913', '482913'],
   ['Your code is 🔑 4829. It expires in 5 minutes', '4829'],
 ])('finds the code after the emoji in "%s"', (body, expectedCode) => {
   expect(detectVerificationCode(body)).toBe(expectedCode);
+});
+
+test('does not offer a helpline that starts the message', () => {
+  expect(detectVerificationCode('☎ 19991 OTP help line')).toBeNull();
 });
 
 test('returns the first of two codes', () => {

@@ -2,15 +2,20 @@ import { foldSearchText } from '../searchText';
 
 const LINE_BREAK = /[\n\r\u2028\u2029]/;
 
-const EMOJI = /(?:[\ud83c-\ud83e][\udc00-\udfff]|[\u2600-\u27bf])/.source;
+/** Stands for any emoji in a normalised body. */
+export const EMOJI_SYMBOL = '★';
 
 /** A pattern and its replacement for each way of writing the same text, applied in order. */
 const SPELLING_REWRITES = Object.values({
   // GSM-7 has no "ó", so gateways send "c?digo de verificaci?n".
   lostAccent: [/\b(c)\?(?=digo)|(i)\?(?=n\b)/g, '$1$2o'],
-  // Each becomes the filler "_", except those that languages/symbols.js lists
-  // and one that separates a number from the words before it.
-  emoji: [new RegExp(`^${EMOJI}|(?!👉|📞|☎)${EMOJI}(?! ?\\d)`, 'g'), '_'],
+  // Except those that languages/symbols.js lists.
+  emoji: [
+    /(?!👉|📞|☎)(?:[\ud83c-\ud83e][\udc00-\udfff]|[\u2600-\u27bf])/g,
+    EMOJI_SYMBOL,
+  ],
+  // An emoji before a number can end a clause. Any other becomes the filler "_".
+  decorativeEmoji: [new RegExp(`${EMOJI_SYMBOL}(?! ?\\d)`, 'g'), '_'],
   // A gateway can decode the padding bits of GSM-7 as "@".
   padding: [/@$/, ''],
   whiteSpace: [

@@ -1,4 +1,5 @@
 import { matchPhrases, splitWords } from './lexicon';
+import { EMOJI_SYMBOL } from './normalizeBody';
 
 /**
  * A listed phrase, a number or one other word. Besides the tags of the word
@@ -23,7 +24,11 @@ export function tokenizeText(text) {
       tagCodeName(tokens, index);
     }
   });
-  return tokens.filter((_, index) => !isLineBreakBeforeCode(tokens, index));
+  return tokens.filter(
+    (_, index) =>
+      !isLineBreakBeforeCode(tokens, index) &&
+      !isEmojiBeforeCode(tokens, index),
+  );
 }
 
 /** Returns true when `token` exists and has `tag`. */
@@ -65,6 +70,15 @@ function isLineBreakBeforeCode(tokens, index) {
     tokens[index].text === '\n' &&
     hasAnyTag(tokens[index - 1], ['copula', 'keyword']) &&
     SIX_DIGITS.test(tokens[index + 1]?.text ?? '')
+  );
+}
+
+/** In "Your code is 🔑 1234", and at the start of a message, the emoji ends no clause. */
+function isEmojiBeforeCode(tokens, index) {
+  return (
+    tokens[index].text === EMOJI_SYMBOL &&
+    (index === 0 ||
+      hasAnyTag(tokens[index - 1], ['copula', 'keyword', 'verificationCode']))
   );
 }
 
