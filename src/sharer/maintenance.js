@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../utils/durations';
-import { isBatteryLow } from './phoneStatus';
+import { isBatteryLow } from '../utils/phoneNotices';
 
 const CHECK_INTERVAL_MS = MINUTE_MS;
 

@@ -1,5 +1,3 @@
-import { LOW_BATTERY_PERCENT } from '../protocol/limits';
-
 /** In order of seriousness. */
 const PERMISSION_ISSUES = {
   receiveSms: 'receive_sms_denied',
@@ -7,15 +5,6 @@ const PERMISSION_ISSUES = {
   phoneState: 'phone_state_denied',
   notifications: 'notifications_denied',
 };
-
-/** @param {import('../types/ModelTypes').Battery | null} battery */
-export function isBatteryLow(battery) {
-  return (
-    battery !== null &&
-    !battery.isCharging &&
-    battery.percent <= LOW_BATTERY_PERCENT
-  );
-}
 
 async function listIssues({ permissions, sms }) {
   const permissionNames = Object.keys(PERMISSION_ISSUES);
