@@ -79,6 +79,22 @@ export async function loadLinkManager(
     });
   }
 
+  function replaceSession(link) {
+    session?.scope.close();
+    session = link && openSession(link);
+    store.setState({ phone: UNKNOWN_PHONE });
+    if (session) {
+      const { loadPhoneState } = session;
+      // Another tab can have stored the phone's state while this one was suspended.
+      session.scope
+        .createTask('load_phone_state', () =>
+          database.runTransaction(loadPhoneState),
+        )
+        .requestRun();
+      session.startListening();
+    }
+  }
+
   /** Starts the work that belongs to the record's status. */
   function enterStatus() {
     if (record.status === 'wiping') {
@@ -93,13 +109,11 @@ export async function loadLinkManager(
     const previousStatus = record.status;
     record = nextRecord ?? NO_LINK;
     const link = isLinked(record) ? record.link : null;
-    if (link?.channelId !== session?.link.channelId) {
-      session?.scope.close();
-      session = link && openSession(link);
-      session?.startListening();
-      store.setState({ phone: UNKNOWN_PHONE });
+    const isOtherLink = link?.channelId !== session?.link.channelId;
+    if (isOtherLink) {
+      replaceSession(link);
     }
-    if (record.status !== previousStatus) {
+    if (isOtherLink || record.status !== previousStatus) {
       enterStatus();
     }
     publishLinkState();

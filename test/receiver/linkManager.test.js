@@ -6,6 +6,7 @@ import {
   listBodies,
   readChannel,
   showLinkCode,
+  waitForAssertion,
   waitForMessage,
   waitUntil,
 } from '../support';
@@ -69,4 +70,22 @@ test('deletes the messages of a corrupt link record when it links again', async 
   await linkDevices(await createTestDevice(), receiverDevice);
 
   expect(await listBodies(receiverDevice.receiver)).toEqual([]);
+});
+
+test('loads the SIMs of a link that another tab made during a suspension', async () => {
+  const { receiverDevice } = await createLinkedPair({
+    receiverOptions: { platform: 'web' },
+  });
+  const tab = await receiverDevice.openTab();
+  tab.fakes.visibility.setVisible(false);
+  jest
+    .spyOn(receiverDevice.fakes.storage, 'publishChangedKeys')
+    .mockReturnValue();
+  await linkDevices(await createTestDevice({ simCount: 1 }), receiverDevice);
+
+  tab.fakes.visibility.setVisible(true);
+
+  await waitForAssertion(() =>
+    expect(tab.receiver.store.getState().phone.sims).toHaveLength(1),
+  );
 });
