@@ -1,4 +1,8 @@
 import { AppError, getErrorCode } from '../utils/AppError';
+import { MINUTE_MS, SECOND_MS } from '../utils/durations';
+
+const MIN_STALL_TIMEOUT_MS = 30 * SECOND_MS;
+const MAX_STALL_TIMEOUT_MS = 10 * MINUTE_MS;
 
 /** @typedef {ReturnType<typeof startConnection>} Connection */
 
@@ -87,9 +91,31 @@ export function startConnection(
     }
   }
 
+  /**
+   * Settles like `request`. A stream can die without an error, so the
+   * connection is reset while it is pending, and the SDK sends it again. The
+   * timeout doubles, so that a slow upload can finish.
+   */
+  function resetWhileStalled(request) {
+    let cancelTimer;
+
+    function startStallTimer(timeoutMs) {
+      cancelTimer = scope.startTimer(() => {
+        if (network.isOnline()) {
+          resetTask.requestRun();
+        }
+        startStallTimer(Math.min(2 * timeoutMs, MAX_STALL_TIMEOUT_MS));
+      }, timeoutMs);
+    }
+
+    startStallTimer(MIN_STALL_TIMEOUT_MS);
+    return request.finally(() => cancelTimer());
+  }
+
   return {
     signIn,
     startSignIn: signInTask.requestRun,
     reconnectAfterSuspension,
+    resetWhileStalled,
   };
 }

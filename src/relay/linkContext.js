@@ -100,6 +100,7 @@ export function createLinkContext(core, link, handlers) {
     database: core.database,
     settings: core.settings,
     serverClock: core.serverClock,
+    connection: core.connection,
     scope,
     link,
     linkStorage,

@@ -47,11 +47,11 @@ export function createPresenceWriter(context) {
       client.writePresence(link.channelId, link.uid, presence);
     const readTimestamp = async () =>
       (await client.fetchPresence(link.channelId, link.uid)).lastSeenAt;
-    if (serverClock.isSynchronized(MEASUREMENT_INTERVAL_MS)) {
-      await writePresence();
-    } else {
-      await serverClock.measureOffset(writePresence, readTimestamp);
-    }
+    await context.connection.resetWhileStalled(
+      serverClock.isSynchronized(MEASUREMENT_INTERVAL_MS)
+        ? writePresence()
+        : serverClock.measureOffset(writePresence, readTimestamp),
+    );
   });
 
   return {

@@ -45,7 +45,9 @@ export function createUploader(context, outbox) {
   async function uploadDocuments(documents) {
     const client = await getClient();
     try {
-      await client.addEnvelopes(link.channelId, documents);
+      await context.connection.resetWhileStalled(
+        client.addEnvelopes(link.channelId, documents),
+      );
     } catch (error) {
       if (error.code === 'permission-denied') {
         const channel = await context.fetchChannel();

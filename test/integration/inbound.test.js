@@ -218,3 +218,18 @@ test('purges an expired message without a restart', async () => {
     expect(listStorageKeys(receiverDevice, id)).toEqual([]),
   );
 });
+
+test('resets the connection when an upload stalls', async () => {
+  const { fakeSms, sharerDevice } = await createIdlePair();
+  const { relayClient } = sharerDevice;
+  const addEnvelopes = jest
+    .spyOn(relayClient, 'addEnvelopes')
+    .mockReturnValue(new Promise(() => {}));
+  const resetConnection = jest.spyOn(relayClient, 'resetConnection');
+  receiveBodies(fakeSms, ['Hello']);
+  await waitForAssertion(() => expect(addEnvelopes).toHaveBeenCalled());
+
+  await advanceTime(MINUTE_MS);
+
+  await waitForAssertion(() => expect(resetConnection).toHaveBeenCalled());
+});
