@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import useReachability from '../hooks/useReachability';
 import useReceiverState from '../hooks/useReceiverState';
-import useRuntimeState from '../hooks/useRuntimeState';
 import { getSendNotice } from '../utils/phoneNotices';
 import { MAX_SEGMENT_COUNT } from '../utils/segments';
 import NoticeBanner from './NoticeBanner';
@@ -8,7 +8,7 @@ import NoticeBanner from './NoticeBanner';
 /** A banner for the most serious condition that blocks or delays sending, if any. */
 export default function ComposerNotice({ errorCode, isTooLong, simChoice }) {
   const { t } = useTranslation();
-  const isOffline = useRuntimeState(state => state.isOffline);
+  const isOffline = useReachability() === 'unknown';
   const notice = useReceiverState(({ phone }) =>
     getSendNotice({ phone, isOffline }),
   );

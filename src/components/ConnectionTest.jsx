@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import useAction from '../hooks/useAction';
+import useReachability from '../hooks/useReachability';
 import useReceiver from '../hooks/useReceiver';
-import useRuntimeState from '../hooks/useRuntimeState';
 import AppButton from './AppButton';
 
 const COLOR_BY_STEP = {
@@ -14,15 +14,24 @@ const COLOR_BY_STEP = {
   unanswered: 'error',
 };
 
+function getShownStep(testStep, reachability) {
+  if (reachability === 'unknown') {
+    return 'deviceOffline';
+  }
+  const isOutdated = testStep === 'unanswered' && reachability !== 'offline';
+  return isOutdated ? undefined : testStep;
+}
+
 /** The "Test connection" button and its result. */
 export default function ConnectionTest() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const receiver = useReceiver();
   const runAction = useAction();
-  const isOffline = useRuntimeState(state => state.isOffline);
+  const reachability = useReachability();
+  const isOffline = reachability === 'unknown';
   const [testState, setTestState] = useState(null);
-  const step = isOffline ? 'deviceOffline' : testState?.step;
+  const step = getShownStep(testState?.step, reachability);
 
   async function runTest() {
     setTestState({ step: 'running' });

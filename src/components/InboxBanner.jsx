@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import useCurrentTime from '../hooks/useCurrentTime';
 import useNotificationPrompt from '../hooks/useNotificationPrompt';
 import useOpenFromInbox from '../hooks/useOpenFromInbox';
+import useReachability from '../hooks/useReachability';
 import useReceiverState from '../hooks/useReceiverState';
-import useRuntimeState from '../hooks/useRuntimeState';
 import useTimeFormat from '../hooks/useTimeFormat';
 import { getPhoneNotice } from '../utils/phoneNotices';
 import NoticeBanner from './NoticeBanner';
@@ -28,7 +28,7 @@ export default function InboxBanner({ canPrompt }) {
   const openFromInbox = useOpenFromInbox();
   const prompt = useNotificationPrompt();
   const phone = useReceiverState(state => state.phone);
-  const isOffline = useRuntimeState(state => state.isOffline);
+  const isOffline = useReachability() === 'unknown';
   const nowMs = useCurrentTime();
   const notice = getPhoneNotice({ phone, isOffline, nowMs });
 

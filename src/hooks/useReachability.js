@@ -1,10 +1,7 @@
 import useReceiverState from './useReceiverState';
 import useRuntimeState from './useRuntimeState';
 
-/**
- * @returns {'checking' | 'online' | 'offline' | 'unknown'} The SIM phone's
- *   state, which is `unknown` while this device is offline.
- */
+/** @returns {import('../types/ReceiverTypes').Reachability} */
 export default function useReachability() {
   const isOffline = useRuntimeState(state => state.isOffline);
   const reachability = useReceiverState(state => state.phone.reachability);

@@ -9,7 +9,7 @@ const PROBE_INTERVAL_MS = 5 * MINUTE_MS;
  * `probeCount` in presence, and the answer is the same count in the sharer's.
  *
  * @param {import('../relay/linkSession').LinkSession} session
- * @param {(reachability: 'online' | 'offline') => void} onChange
+ * @param {(reachability: import('../types/ReceiverTypes').Reachability) => void} onChange
  */
 export function createReachability(session, onChange) {
   const { scope, services } = session;
@@ -17,6 +17,7 @@ export function createReachability(session, onChange) {
   const answerEmitter = createEmitter();
   let isProbeRequested = false;
   let cancelTimeout = null;
+  let lastResult = null;
 
   /** Returns the count for the next presence, raised if a probe was requested. */
   async function getProbeCount(transaction) {
@@ -34,6 +35,7 @@ export function createReachability(session, onChange) {
   function endProbe(reachability) {
     cancelTimeout?.();
     cancelTimeout = null;
+    lastResult = reachability;
     onChange(reachability);
     answerEmitter.emit(reachability);
   }
@@ -41,7 +43,7 @@ export function createReachability(session, onChange) {
   function requestProbe() {
     isProbeRequested = true;
     cancelTimeout ??= scope.startTimer(
-      () => endProbe('offline'),
+      () => endProbe(session.isConnected() ? 'offline' : 'unknown'),
       PROBE_TIMEOUT_MS,
     );
     session.schedulePresence();
@@ -75,6 +77,14 @@ export function createReachability(session, onChange) {
   return {
     getProbeCount,
     requestProbe,
+    /** Repeats a probe that timed out without the relay, once the relay is connected. */
+    probeIfReconnected() {
+      if (lastResult === 'unknown' && session.isConnected()) {
+        lastResult = null;
+        onChange('checking');
+        requestProbe();
+      }
+    },
     startProbing() {
       scope.addCleanup(services.visibility.onChange(probeIfVisible));
       scope.addCleanup(services.network.onChange(probeIfVisible));

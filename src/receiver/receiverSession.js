@@ -46,7 +46,10 @@ export function createReceiverSession(
           await replyQueue.failRefusedReplies(transaction, seqs);
         }
       }),
-    onSyncChange: isSyncing => onPhoneChange({ isSyncing }),
+    onSyncChange(isSyncing) {
+      onPhoneChange({ isSyncing });
+      reachability.probeIfReconnected();
+    },
     onUnlinked,
     onBroken,
   });

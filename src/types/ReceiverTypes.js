@@ -47,11 +47,17 @@
  */
 
 /**
+ * Whether the SIM phone answers. `unknown`: this device can't reach the relay.
+ *
+ * @typedef {'checking' | 'online' | 'offline' | 'unknown'} Reachability
+ */
+
+/**
  * What the receiver knows about the SIM phone.
  *
  * @typedef {object} PhoneState
  * @property {string | null} name
- * @property {'checking' | 'online' | 'offline'} reachability
+ * @property {Reachability} reachability
  * @property {number | null} lastSeenAt
  * @property {import('./ModelTypes').Battery | null} battery
  * @property {boolean} isPaused

@@ -1,5 +1,10 @@
 import { HOUR_MS, SECOND_MS } from '../../src/utils/durations';
-import { advanceTime, createLinkedPair, waitUntil } from '../support';
+import {
+  advanceTime,
+  createLinkedPair,
+  waitForAssertion,
+  waitUntil,
+} from '../support';
 import { createIdlePair, getPhoneState } from './support';
 
 test('reports a revoked permission at the next alarm', async () => {
@@ -53,6 +58,7 @@ describe('when a probe times out', () => {
   async function probeKilledSharer() {
     const { receiver, receiverDevice, sharerDevice } = await createIdlePair();
     await sharerDevice.killProcess();
+    await waitUntil(() => !getPhoneState(receiver).isSyncing);
     const probe = receiver.testConnection();
     receiverDevice.fakes.clock.advanceTime(10 * SECOND_MS);
     return { receiver, roundTripMs: await probe };
@@ -68,5 +74,35 @@ describe('when a probe times out', () => {
     const { receiver } = await probeKilledSharer();
 
     expect(getPhoneState(receiver).reachability).toBe('offline');
+  });
+});
+
+describe('when a probe times out without a connection to the relay', () => {
+  async function probeWhileDisconnected() {
+    const pair = await createIdlePair();
+    const { receiver, receiverDevice, sharerDevice } = pair;
+    await sharerDevice.killProcess();
+    receiverDevice.fakes.network.setOnline(false);
+    await waitUntil(() => getPhoneState(receiver).isSyncing);
+    const probe = receiver.testConnection();
+    receiverDevice.fakes.clock.advanceTime(10 * SECOND_MS);
+    await probe;
+    return pair;
+  }
+
+  test('the reachability is unknown', async () => {
+    const { receiver } = await probeWhileDisconnected();
+
+    expect(getPhoneState(receiver).reachability).toBe('unknown');
+  });
+
+  test('reconnecting starts a new check', async () => {
+    const { receiver, receiverDevice } = await probeWhileDisconnected();
+
+    receiverDevice.fakes.network.setOnline(true);
+
+    await waitForAssertion(() =>
+      expect(getPhoneState(receiver).reachability).toBe('checking'),
+    );
   });
 });

@@ -3,6 +3,7 @@ import { HOUR_MS } from '../../src/utils/durations';
 import { advanceTime } from '../support';
 import { pressButton } from '../support/renderApp';
 import {
+  killSimPhone,
   PROBE_TIMEOUT_MS,
   renderInbox,
   revokePermission,
@@ -123,11 +124,11 @@ describe('on the status screen', () => {
   });
 
   test('says what to check when the test gets no answer', async () => {
-    const { sharerDevice, receiverDevice } = await renderSimPhone();
-    await sharerDevice.killProcess();
+    const pair = await renderSimPhone();
+    await killSimPhone(pair);
 
     await pressButton(screen, 'Test connection');
-    receiverDevice.fakes.clock.advanceTime(PROBE_TIMEOUT_MS);
+    pair.receiverDevice.fakes.clock.advanceTime(PROBE_TIMEOUT_MS);
 
     expect(await screen.findByText(/^No answer/)).toBeOnTheScreen();
   });

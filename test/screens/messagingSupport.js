@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createLinkedPair, waitForMessage } from '../support';
+import { waitForEmptyRelay } from '../integration/support';
+import { createLinkedPair, waitForMessage, waitUntil } from '../support';
 import { pressButton, renderApp } from '../support/renderApp';
 
 export const AMINA = { name: 'Amina Khan', address: '+12025550119' };
@@ -70,10 +71,18 @@ export async function setBattery({ sharerDevice, sharer }, battery) {
   await sharer.refreshPhoneStatus();
 }
 
-/** Stops the SIM phone and lets the receiver's probe time out. */
-export async function stopSimPhone({ sharerDevice, receiverDevice, receiver }) {
+/** Kills the SIM phone's process when the receiver is connected and has no sync ahead. */
+export async function killSimPhone({ channelId, sharerDevice, receiver }) {
+  await waitForEmptyRelay(channelId);
   await receiver.testConnection();
   await sharerDevice.killProcess();
+  await waitUntil(() => !receiver.store.getState().phone.isSyncing);
+}
+
+/** Stops the SIM phone and lets the receiver's probe time out. */
+export async function stopSimPhone(pair) {
+  const { receiverDevice, receiver } = pair;
+  await killSimPhone(pair);
   const result = receiver.testConnection();
   receiverDevice.fakes.clock.advanceTime(PROBE_TIMEOUT_MS);
   await result;

@@ -34,9 +34,12 @@ async function showPhoneSettings({ openDevice, captureState }) {
   const { sharerPage, receiverPage: page } = pair;
   await addSampleHistory(pair);
 
-  await setSyncing(page, true);
-  await waitForText(page, 'Getting new texts');
-  await captureState(page, 'inbox-syncing');
+  await captureState(page, 'inbox-syncing', {
+    async prepareVariant() {
+      await setSyncing(page, true);
+      await page.getByRole('progressbar', { includeHidden: true }).waitFor();
+    },
+  });
   await setSyncing(page, false);
 
   const battery = { percent: 9, isCharging: false };
