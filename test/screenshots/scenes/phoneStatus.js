@@ -1,4 +1,5 @@
-const { HOUR_MS } = require('../../../src/utils/durations');
+const { expect } = require('@playwright/test');
+const { HOUR_MS, SECOND_MS } = require('../../../src/utils/durations');
 const { callFake, runCommand } = require('../../browser/support/devices');
 const { AMINA, getBubble, getRow } = require('../../browser/support/messaging');
 const {
@@ -19,14 +20,21 @@ async function captureComposer(page, captureState, stateName) {
   await pressButton(page, 'Back');
 }
 
-function setSyncing(page, isSyncing) {
-  return page.evaluate(
-    changes => {
-      const { store } = window.devDevice.runtime.store.getState().receiver;
-      store.setState(({ phone }) => ({ phone: { ...phone, ...changes } }));
-    },
-    { isSyncing },
-  );
+function setPhoneState(page, phoneChanges) {
+  return page.evaluate(changes => {
+    const { store } = window.devDevice.runtime.store.getState().receiver;
+    store.setState(({ phone }) => ({ phone: { ...phone, ...changes } }));
+  }, phoneChanges);
+}
+
+/** Repeats, because a snapshot from the relay resets `isSyncing`. */
+function showSyncProgress(page) {
+  return expect(async () => {
+    await setPhoneState(page, { isSyncing: true });
+    await page
+      .getByRole('progressbar', { includeHidden: true })
+      .waitFor({ timeout: 2 * SECOND_MS });
+  }).toPass();
 }
 
 async function showPhoneSettings({ openDevice, captureState }) {
@@ -35,12 +43,9 @@ async function showPhoneSettings({ openDevice, captureState }) {
   await addSampleHistory(pair);
 
   await captureState(page, 'inbox-syncing', {
-    async prepareVariant() {
-      await setSyncing(page, true);
-      await page.getByRole('progressbar', { includeHidden: true }).waitFor();
-    },
+    prepareVariant: () => showSyncProgress(page),
   });
-  await setSyncing(page, false);
+  await setPhoneState(page, { isSyncing: false });
 
   const battery = { percent: 9, isCharging: false };
   await callFake(sharerPage, 'device', 'setBattery', battery);
@@ -94,6 +99,8 @@ async function showReachability({ openDevice, captureState }) {
   // The network stays off, so that the server's time can't correct the clock.
   await callFake(page, 'clock', 'advanceTime', 3 * HOUR_MS);
   await setStoreState(page, 'runtime', { isOffline: false });
+  await callFake(page, 'clock', 'advanceTime', CONNECTION_TEST_TIMEOUT_MS);
+  await setPhoneState(page, { reachability: 'offline' });
   await waitForText(page, 'last seen 3 hours ago');
   await captureState(page, 'inbox-phone-silent');
 }
